@@ -1,0 +1,20 @@
+/** Past any of these the answer is a quick refusal and nothing is saved. */
+export const LIMITS = {
+  amountDigits: 15,
+  totalCostDigits: 18,
+  tagLength: 32,
+  nameLength: 200,
+  notesLength: 10_000,
+  lifeMonths: 600,
+  revisions: 100,
+  locationDepth: 10,
+  trendMonths: 240,
+  defaultPageSize: 50,
+  pageSize: 1_000,
+  pdfRows: 5_000,
+  importRows: 5_000,
+  importBytes: 10 * 1024 * 1024,
+  jsonBytes: 1024 * 1024,
+  attachmentBytes: 10 * 1024 * 1024,
+  attachmentsPerAsset: 20,
+} as const;
