@@ -39,7 +39,12 @@ const zoneFormats = new Map<string, Intl.DateTimeFormat>();
 export function dayIn(timeZone: string, instant: Date): Day {
   let format = zoneFormats.get(timeZone);
   if (!format) {
-    format = new Intl.DateTimeFormat('en-US', { timeZone, year: 'numeric', month: '2-digit', day: '2-digit' });
+    format = new Intl.DateTimeFormat('en-US', {
+      timeZone,
+      year: 'numeric',
+      month: '2-digit',
+      day: '2-digit',
+    });
     zoneFormats.set(timeZone, format);
   }
   // Hermes on iOS has no formatToParts, so the parts are read from the en-US text.

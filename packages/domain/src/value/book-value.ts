@@ -70,7 +70,13 @@ export function valuationOf(terms: Terms): Valuation {
     latest = { from, base, baseMonths, salvage: revision.salvageValue, life: revision.usefulLifeMonths };
     stretches.push(latest);
   }
-  return { cost, purchased, start, disposed: terms.disposalDate ? pack(terms.disposalDate) : NEVER, stretches };
+  return {
+    cost,
+    purchased,
+    start,
+    disposed: terms.disposalDate ? pack(terms.disposalDate) : NEVER,
+    stretches,
+  };
 }
 
 /** The terms in force on a day. */

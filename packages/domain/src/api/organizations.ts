@@ -1,0 +1,31 @@
+import { z } from 'zod';
+import { isTimeZone } from '../day';
+import * as field from '../fields';
+import { isCurrency } from '../money';
+import { organizationRecord } from '../people/records';
+import { endpoint } from './endpoint';
+
+export const organizationFields = z.strictObject({
+  name: field.requiredText('Name'),
+  currency: field
+    .requiredText('Currency')
+    .toUpperCase()
+    .refine(isCurrency, 'Currency must be an ISO 4217 code, such as USD.'),
+  fiscalStartMonth: field.wholeNumber('Fiscal year start month', 1, 12),
+  timeZone: field
+    .requiredText('Time zone')
+    .refine(isTimeZone, 'Time zone must be a name such as Europe/Berlin.'),
+});
+
+export const createOrganization = endpoint({
+  method: 'POST',
+  path: '/organizations',
+  summary: 'Create an organization, with the caller as its admin',
+  access: 'user',
+  body: organizationFields.extend({
+    id: field.id().optional(),
+    timeZone: organizationFields.shape.timeZone.default('UTC'),
+  }),
+  reply: organizationRecord,
+  creates: true,
+});

@@ -1,0 +1,27 @@
+import { z } from 'zod';
+import { memberRecord } from '../people/records';
+
+export const departmentRecord = z.object({
+  id: z.string(),
+  orgId: z.string(),
+  name: z.string(),
+  archived: z.boolean(),
+});
+export const locationRecord = departmentRecord.extend({ parentId: z.string().nullable() });
+export const categoryRecord = departmentRecord.extend({ defaultLifeMonths: z.number() });
+export const providerRecord = departmentRecord.extend({ contact: z.string(), services: z.array(z.string()) });
+
+/** Everything that other records refer to by id, archived and removed entries included. */
+export const referencesRecord = z.object({
+  locations: z.array(locationRecord),
+  departments: z.array(departmentRecord),
+  categories: z.array(categoryRecord),
+  providers: z.array(providerRecord),
+  members: z.array(memberRecord),
+});
+
+export type Department = z.output<typeof departmentRecord>;
+export type Location = z.output<typeof locationRecord>;
+export type Category = z.output<typeof categoryRecord>;
+export type Provider = z.output<typeof providerRecord>;
+export type References = z.output<typeof referencesRecord>;
