@@ -1,13 +1,13 @@
-import currencies from 'currency-codes/data.js';
+import iso4217 from 'currency-codes';
 import { LIMITS } from './limits';
 
 /** A whole count of a currency's minor unit. One amount is always a safe integer; sums are bigints. */
 export type Minor = number;
 
 // XCG entered ISO 4217 after the edition that the library carries.
-const DECIMALS = new Map([...currencies.map(({ code, digits }) => [code, digits] as const), ['XCG', 2]]);
+const DECIMALS = new Map([...iso4217.data.map(({ code, digits }) => [code, digits] as const), ['XCG', 2]]);
 
-export const CURRENCIES = currencies.map(({ code, currency }) => ({ code, name: currency }));
+export const CURRENCIES = iso4217.data.map(({ code, currency }) => ({ code, name: currency }));
 
 export const isCurrency = (code: string) => DECIMALS.has(code);
 
