@@ -25,3 +25,15 @@ export type Location = z.output<typeof locationRecord>;
 export type Category = z.output<typeof categoryRecord>;
 export type Provider = z.output<typeof providerRecord>;
 export type References = z.output<typeof referencesRecord>;
+
+/** The lists that an admin keeps. */
+export const LISTS = ['locations', 'departments', 'categories', 'providers'] as const;
+export type ListName = (typeof LISTS)[number];
+export type ListEntry<L extends ListName = ListName> = References[L][number];
+
+export const ENTRY_NOUNS = {
+  locations: 'location',
+  departments: 'department',
+  categories: 'category',
+  providers: 'provider',
+} as const satisfies Record<ListName, string>;

@@ -1,0 +1,69 @@
+import { z } from 'zod';
+import { pageQuery } from '../api/endpoint';
+import type { Asset } from '../assets/asset';
+import * as field from '../fields';
+import type { Member } from '../people/records';
+import type { Problem } from '../refusal';
+
+// What transfers and disposals have in common: one member asks, and another decides.
+
+export const REQUEST_STATUSES = ['pending', 'approved', 'rejected'] as const;
+export type RequestStatus = (typeof REQUEST_STATUSES)[number];
+
+export const requestRecord = z.object({
+  id: z.string(),
+  assetId: z.string(),
+  assetTag: z.string(),
+  assetName: z.string(),
+  status: z.enum(REQUEST_STATUSES),
+  requestedBy: z.string().describe("A member's id."),
+  requestedAt: z.string(),
+  decidedBy: z.string().nullable(),
+  decidedAt: z.string().nullable(),
+});
+
+export type AssetRequest = z.output<typeof requestRecord>;
+
+export const requestQuery = z.strictObject({
+  ...pageQuery,
+  status: field.oneOf('Status', REQUEST_STATUSES).optional(),
+  assetId: field.id('Asset').optional(),
+});
+
+/** The id of a new request, who makes it, and when. */
+export interface Asking {
+  id: string;
+  memberId: string;
+  at: string;
+}
+
+export const pendingRequest = (asset: Asset, { id, memberId, at }: Asking): AssetRequest => ({
+  id,
+  assetId: asset.id,
+  assetTag: asset.tag,
+  assetName: asset.name,
+  status: 'pending',
+  requestedBy: memberId,
+  requestedAt: at,
+  decidedBy: null,
+  decidedAt: null,
+});
+
+export const decidedProblems = ({ status }: Pick<AssetRequest, 'status'>): Problem[] =>
+  status === 'pending'
+    ? []
+    : [{ field: 'status', code: 'wrong_state', message: `This request was already ${status}.` }];
+
+/** Nobody approves their own request, except an organization's only active admin. */
+export function selfApprovalProblems(
+  { requestedBy }: Pick<AssetRequest, 'requestedBy'>,
+  approverId: string,
+  members: readonly Pick<Member, 'id' | 'role' | 'status'>[],
+): Problem[] {
+  const admins = members.filter(({ role, status }) => role === 'admin' && status === 'active');
+  if (requestedBy !== approverId || (admins.length === 1 && admins[0]?.id === approverId)) return [];
+  const message = 'You made this request, so another manager or administrator must approve it.';
+  return [{ field: 'requestedBy', code: 'forbidden', message }];
+}
+
+export const withRequestRejected = (asset: Asset): Asset => ({ ...asset, status: 'active' });
