@@ -98,8 +98,15 @@ export const bookValueOn = (terms: Terms, day: Day): Minor => valueOn(valuationO
 export const isHeld = (purchased: PackedDay, disposed: PackedDay, day: PackedDay) =>
   purchased <= day && day < disposed;
 
-/** The day on which the latest terms reach their salvage value. */
+/** The day from which the value stays at its last salvage value. */
 export function fullyDepreciatedOn({ start, stretches }: Valuation): Day {
-  const latest = stretches[stretches.length - 1] ?? stretches[0];
-  return unpack(Math.max(monthsAfter(start, latest.life), latest.from));
+  let reached = stretches[0].from;
+  let floor: Minor | undefined;
+  for (const { from, base, salvage, life } of stretches) {
+    if (base > salvage) reached = monthsAfter(start, life);
+    // A revision that restates the value already reached moves nothing.
+    else reached = salvage === floor ? Math.min(reached, from) : from;
+    floor = salvage;
+  }
+  return unpack(reached);
 }
