@@ -1,0 +1,42 @@
+import moment from 'moment';
+import { addDays, type Day } from '../day';
+import { maySee, type Worker } from './due';
+import type { Task } from './records';
+
+export const ALERT_HOUR = 9;
+
+/** iOS keeps the soonest 64 scheduled notifications and drops the rest. */
+export const ALERT_WINDOW = 64;
+
+type Timing = Pick<Task, 'status' | 'dueDate' | 'leadDays'>;
+
+/** A person is alerted to their own tasks and, if they see all tasks, to those that nobody has. */
+export const alertsReach = (worker: Worker, task: Pick<Task, 'assigneeId'>) =>
+  maySee(worker, task) && (task.assigneeId === null || task.assigneeId === worker.id);
+
+/** The lead day and the due date, once each. */
+export const alertDays = ({ status, dueDate, leadDays }: Timing): Day[] =>
+  status !== 'open' || dueDate === null ? [] : [...new Set([addDays(dueDate, -leadDays), dueDate])];
+
+/** 09:00 on that day by the device's clock, whatever its offset from UTC is by then. */
+export const alertTime = (day: Day): Date => moment(day).hour(ALERT_HOUR).toDate();
+
+/** The first day whose alert time is still to come on the device's clock. */
+export const firstAlertDay = (now: Date): Day =>
+  moment(now)
+    .add(now.getHours() < ALERT_HOUR ? 0 : 1, 'days')
+    .format('YYYY-MM-DD');
+
+export const nextAlertDay = (task: Timing, from: Day) => alertDays(task).find((day) => day >= from) ?? null;
+
+/** The soonest alerts from a day on, as many as a phone holds. */
+export const alertWindow = <T extends Timing>(tasks: readonly T[], from: Day): { task: T; day: Day }[] =>
+  tasks
+    .flatMap((task) => alertDays(task).map((day) => ({ task, day })))
+    .filter(({ day }) => day >= from)
+    .sort((a, b) => Number(a.day > b.day) - Number(a.day < b.day))
+    .slice(0, ALERT_WINDOW);
+
+/** A usage task whose threshold a reading has reached. It is announced at once. */
+export const fellDue = (task: Task) =>
+  task.status === 'open' && task.threshold !== null && task.dueDate !== null;

@@ -1,0 +1,145 @@
+import type { Asset } from '../assets/asset';
+import { fromThousandths, toThousandths } from '../assets/usage';
+import type { Books } from '../books';
+import { addDays, type Day } from '../day';
+import { toDecimal, toMinor } from '../money';
+import type { Completion, NewOrder, NewPlan, OrderEdit, PlanEdit } from './inputs';
+import type { Task } from './records';
+
+// What each action makes of a task. The server stores the result; a device shows it until the server answers.
+
+type Subject = Pick<Asset, 'id' | 'tag' | 'name' | 'usageUnit'>;
+
+const OPEN = {
+  status: 'open',
+  threshold: null,
+  endedOn: null,
+  completedAt: null,
+  completedBy: null,
+  cost: null,
+  conditionAfter: null,
+  notes: '',
+} as const;
+
+const taskOn = (asset: Subject, id: string) => ({
+  ...OPEN,
+  id,
+  assetId: asset.id,
+  assetTag: asset.tag,
+  assetName: asset.name,
+  usageUnit: asset.usageUnit,
+});
+
+const exact = (amount: string, currency: string) => toDecimal(toMinor(amount, currency), currency);
+const orKept = <T>(edited: T | undefined, kept: T): T => (edited === undefined ? kept : edited);
+
+export const firstPlanTask = (asset: Subject, plan: NewPlan & { id: string; taskId: string }): Task => ({
+  ...taskOn(asset, plan.taskId),
+  kind: 'maintenance',
+  title: plan.title,
+  dueDate: plan.nextDue,
+  leadDays: plan.leadDays,
+  assigneeId: plan.assigneeId,
+  planId: plan.id,
+  intervalDays: plan.intervalDays,
+  intervalUsage: plan.intervalUsage,
+  serviceOrderId: null,
+  orderStatus: null,
+  providerId: null,
+  estCost: null,
+});
+
+export const orderTask = (
+  asset: Subject,
+  order: NewOrder & { id: string; taskId: string },
+  currency: string,
+): Task => ({
+  ...taskOn(asset, order.taskId),
+  kind: 'service',
+  title: order.description,
+  dueDate: order.scheduledDate,
+  leadDays: order.leadDays,
+  assigneeId: order.assigneeId,
+  planId: null,
+  intervalDays: null,
+  intervalUsage: null,
+  serviceOrderId: order.id,
+  orderStatus: 'scheduled',
+  providerId: order.providerId,
+  estCost: exact(order.estCost, currency),
+});
+
+/** A usage task falls due on the day a reading reaches its threshold, and waits again if that reading is voided. */
+export function atReading(task: Task, lastReading: string | null, today: Day): Task {
+  if (task.threshold === null || task.intervalUsage === null) return task;
+  const last = toThousandths(lastReading ?? '0');
+  // The reading that the threshold counted from may itself have been voided.
+  const threshold = Math.min(toThousandths(task.threshold), last + toThousandths(task.intervalUsage));
+  return {
+    ...task,
+    threshold: fromThousandths(threshold),
+    dueDate: last >= threshold ? (task.dueDate ?? today) : null,
+  };
+}
+
+/** The task that follows a plan's completed one, or null for a service order's. `reading` is the meter on that day. */
+export function nextTask(done: Task, id: string, completedOn: Day, reading: string | null): Task | null {
+  if (done.intervalDays !== null)
+    return { ...done, ...OPEN, id, dueDate: addDays(completedOn, done.intervalDays) };
+  if (done.intervalUsage === null) return null;
+  const threshold = fromThousandths(toThousandths(reading ?? '0') + toThousandths(done.intervalUsage));
+  return { ...done, ...OPEN, id, dueDate: null, threshold };
+}
+
+export const completed = (task: Task, input: Completion, by: string, books: Books): Task => ({
+  ...task,
+  status: 'done',
+  orderStatus: task.orderStatus && 'completed',
+  endedOn: input.date ?? books.today,
+  completedBy: by,
+  cost: input.cost === null ? null : exact(input.cost, books.currency),
+  conditionAfter: input.conditionAfter,
+  notes: input.notes,
+});
+
+export const started = (task: Task): Task => ({ ...task, orderStatus: 'in_progress' });
+
+export const cancelled = (task: Task, today: Day): Task => ({
+  ...task,
+  status: 'cancelled',
+  orderStatus: task.orderStatus && 'cancelled',
+  endedOn: today,
+});
+
+/** Naming one kind of interval replaces the other. A new due date replaces a threshold. */
+export function withPlanEdit(task: Task, edit: PlanEdit): Task {
+  const intervalDays = orKept(edit.intervalDays, edit.intervalUsage ? null : task.intervalDays);
+  const intervalUsage = orKept(edit.intervalUsage, edit.intervalDays ? null : task.intervalUsage);
+  const dueDate = edit.nextDue ?? task.dueDate;
+  const threshold =
+    task.threshold && task.intervalUsage && intervalUsage && dueDate === task.dueDate
+      ? fromThousandths(
+          toThousandths(task.threshold) - toThousandths(task.intervalUsage) + toThousandths(intervalUsage),
+        )
+      : null;
+  return {
+    ...task,
+    title: edit.title ?? task.title,
+    leadDays: edit.leadDays ?? task.leadDays,
+    assigneeId: orKept(edit.assigneeId, task.assigneeId),
+    intervalDays,
+    intervalUsage,
+    dueDate,
+    threshold,
+  };
+}
+
+export const withOrderEdit = (task: Task, edit: OrderEdit, currency: string): Task => ({
+  ...task,
+  title: edit.description ?? task.title,
+  dueDate: edit.scheduledDate ?? task.dueDate,
+  leadDays: edit.leadDays ?? task.leadDays,
+  assigneeId: orKept(edit.assigneeId, task.assigneeId),
+  providerId: edit.providerId ?? task.providerId,
+  estCost: edit.estCost === undefined ? task.estCost : exact(edit.estCost, currency),
+});
