@@ -1,13 +1,11 @@
 import { z } from 'zod';
 import { assetRecord, CONDITIONS, STATUSES } from '../assets/asset';
 import * as field from '../fields';
+import { SORTS } from '../register/keys';
+import { AGE_BANDS, ATTENTION_KINDS } from '../register/standing';
 import { endpoint, pageOf, pageQuery } from './endpoint';
 
-const SORT_KEYS = ['tag', 'name', 'purchaseDate', 'cost', 'updatedAt'] as const;
-
-/** A leading minus reverses the order. */
-export const SORTS = [...SORT_KEYS, '-tag', '-name', '-purchaseDate', '-cost', '-updatedAt'] as const;
-export type Sort = (typeof SORTS)[number];
+export { type Sort, SORTS } from '../register/keys';
 
 /** What a report covers. A location includes its descendants. */
 export const scopeFields = {
@@ -22,9 +20,19 @@ export const assetFilter = z.strictObject({
   tag: field.text('Tag').optional().describe('The one asset with this tag.'),
   status: field.oneOf('Status', STATUSES).optional(),
   condition: field.oneOf('Condition', CONDITIONS).optional(),
+  asOf: field
+    .day('As-of date')
+    .optional()
+    .describe(
+      'Only assets held on this day, filtered by their place then and shown with their place and value then.',
+    ),
+  exactLocationId: field.id('Location').optional().describe('This location without its descendants.'),
+  age: field.oneOf('Age', AGE_BANDS).optional().describe('Held assets, by years since their purchase.'),
+  attention: field.oneOf('Attention', ATTENTION_KINDS).optional().describe('Held assets that need it.'),
 });
 
 export type AssetFilter = z.output<typeof assetFilter>;
+export type Scope = Pick<AssetFilter, keyof typeof scopeFields>;
 
 export const listAssets = endpoint({
   method: 'GET',

@@ -1,0 +1,81 @@
+export const REPORT_KINDS = [
+  'register',
+  'roll-forward',
+  'depreciation',
+  'additions',
+  'disposals',
+  'transfers',
+  'asset-sheet',
+  'overdue-tasks',
+  'maintenance-cost',
+  'found-rate',
+] as const;
+
+export type ReportKind = (typeof REPORT_KINDS)[number];
+
+export interface ReportDefinition {
+  title: string;
+  description: string;
+  /** An as-of date and a scope, a period and a scope, or one asset. */
+  takes: 'asOf' | 'period' | 'asset';
+  /** In the list of reports; the others open from an indicator or an asset. */
+  listed: boolean;
+}
+
+export const REPORTS: Record<ReportKind, ReportDefinition> = {
+  register: {
+    title: 'Asset register',
+    description: 'Cost, depreciation and book value of each asset on a date',
+    takes: 'asOf',
+    listed: true,
+  },
+  'roll-forward': {
+    title: 'Roll-forward',
+    description: 'From opening to closing balances, by category',
+    takes: 'period',
+    listed: true,
+  },
+  depreciation: {
+    title: 'Depreciation',
+    description: 'The charge by month and category, past or projected',
+    takes: 'period',
+    listed: true,
+  },
+  additions: { title: 'Additions', description: 'Assets bought in a period', takes: 'period', listed: true },
+  disposals: {
+    title: 'Disposals',
+    description: 'Assets disposed of, with proceeds and gain or loss',
+    takes: 'period',
+    listed: true,
+  },
+  transfers: {
+    title: 'Transfers',
+    description: 'Moves between locations and departments',
+    takes: 'period',
+    listed: true,
+  },
+  'asset-sheet': {
+    title: 'Asset record sheet',
+    description: "One asset's particulars and depreciation schedule",
+    takes: 'asset',
+    listed: false,
+  },
+  'overdue-tasks': {
+    title: 'Overdue tasks',
+    description: 'Tasks past their due date and still open on a date',
+    takes: 'asOf',
+    listed: false,
+  },
+  'maintenance-cost': {
+    title: 'Maintenance cost',
+    description: 'Maintenance and service completed in the 12 months to a date',
+    takes: 'asOf',
+    listed: false,
+  },
+  'found-rate': {
+    title: 'Audit found-rate',
+    description: 'Audits closed in the 12 months to a date',
+    takes: 'asOf',
+    listed: false,
+  },
+};
