@@ -1,0 +1,27 @@
+import { Children, isValidElement, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { useWide } from './useWide';
+
+interface GridProps {
+  columns: number;
+  wideColumns?: number;
+  gap?: number;
+  children: ReactNode;
+}
+
+/** Equal columns that wrap, for stat cards, action tiles and fields side by side. */
+export function Grid({ columns, wideColumns = columns, gap = 12, children }: GridProps) {
+  const count = useWide() ? wideColumns : columns;
+  return (
+    <View className="flex-row flex-wrap" style={{ marginHorizontal: -gap / 2, rowGap: gap }}>
+      {Children.toArray(children).map((child, index) => (
+        <View
+          key={isValidElement(child) ? child.key : index}
+          style={{ width: `${Math.floor(10000 / count) / 100}%`, paddingHorizontal: gap / 2 }}
+        >
+          {child}
+        </View>
+      ))}
+    </View>
+  );
+}
