@@ -72,3 +72,16 @@ export const cssVariables = (scheme: Scheme): Record<string, string> =>
   Object.fromEntries(
     Object.entries(PALETTES[scheme]).map(([role, hex]) => [`--${tokenName(role)}`, channels(hex)]),
   );
+
+/** An asset tag that carries falling bars, on a square of 100. The icons in assets/ are drawn from it too. */
+export function logoSvg({ radius = 26, scale = 1, ground = true } = {}): string {
+  const bar = (x: number, top: number) => `M${x} ${top}h7v${71 - top}h-7z`;
+  const tag =
+    'M46 17.5a6 6 0 0 1 8 0l18 16a6 6 0 0 1 2 4.5V77a6 6 0 0 1-6 6H32a6 6 0 0 1-6-6V38a6 6 0 0 1 2-4.5z';
+  const hole = 'M50 28a4.5 4.5 0 1 0 0 9a4.5 4.5 0 1 0 0-9z';
+  return `<svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 100 100">
+    ${ground ? `<rect width="100" height="100" rx="${radius}" fill="${light.brand}"/>` : ''}
+    <path transform="translate(50 50) scale(${scale}) translate(-50 -50)" fill="${light.onAction}" fill-rule="evenodd"
+      d="${tag}${hole}${bar(35, 46)}${bar(46.5, 54)}${bar(58, 62)}"/>
+  </svg>`;
+}

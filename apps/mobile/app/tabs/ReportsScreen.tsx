@@ -1,0 +1,5 @@
+import { Screen } from '@/components/kit/Screen';
+
+export function ReportsScreen() {
+  return <Screen title="Reports" />;
+}

@@ -1,0 +1,2 @@
+/** The number on the Tasks tab. */
+export const useTasksBadge = (): number => 0;
