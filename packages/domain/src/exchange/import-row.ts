@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { newAsset } from '../assets/inputs';
 import * as field from '../fields';
 import { LIMITS } from '../limits';
+import type { Problem } from '../refusal';
 
 export const UNASSIGNED = 'Unassigned';
 
@@ -30,3 +31,10 @@ export const rowError = z.object({
 
 export type ImportRow = z.output<typeof importRow> & { row: number };
 export type RowError = z.output<typeof rowError>;
+
+/** A skipped row is listed once, under its first faulty field, with all that is wrong. */
+export const rowErrorOf = (row: number, problems: readonly Problem[]): RowError => ({
+  row,
+  field: problems[0]?.field ?? 'row',
+  message: problems.map(({ message }) => message).join(' '),
+});

@@ -1,0 +1,65 @@
+import { type Day, formatDay } from '../day';
+import { currencyPrefix } from '../money';
+import { isBlank, latestDayFor, numberIn } from './cells';
+import { IMPORT_FIELD_NAMES, IMPORT_FIELDS, type ImportField, type Mapping } from './columns';
+import { DATE_ORDERS, type DateOrder, mayBeYearFirst, readDay } from './dates';
+import { DECIMAL_MARKS, type DecimalMark, readDecimal, splitCurrency } from './numbers';
+import { type Example, type Settled, settle } from './settle';
+import type { Sheet } from './sheet';
+
+// How a file writes dates and numbers, settled from the values in its mapped columns.
+
+function cellsOf(sheet: Sheet, mapping: Mapping, kinds: string[]) {
+  const cells: { row: number; cell: string; field: ImportField }[] = [];
+  for (const field of IMPORT_FIELD_NAMES) {
+    const column = mapping[field];
+    if (column === undefined || !kinds.includes(IMPORT_FIELDS[field].kind)) continue;
+    for (const row of sheet.rows) {
+      const cell = row.cells[column] ?? '';
+      if (!isBlank(field, cell)) cells.push({ row: row.number, cell, field });
+    }
+  }
+  return cells;
+}
+
+export function settleDateOrder(sheet: Sheet, mapping: Mapping, today: Day): Settled<DateOrder> {
+  const cells = cellsOf(sheet, mapping, ['date']);
+  const yearFirst = cells.some(({ cell }) => mayBeYearFirst(cell));
+  const orders = DATE_ORDERS.filter((order) => order !== 'ymd' || yearFirst);
+  const latest = latestDayFor('inServiceDate', today);
+  return settle(cells, orders, (cell, order) => readDay(cell, order, latest));
+}
+
+export const settleDecimalMark = (sheet: Sheet, mapping: Mapping): Settled<DecimalMark> =>
+  settle(
+    cellsOf(sheet, mapping, ['amount', 'duration']).map(({ row, cell, field }) => ({
+      row,
+      cell: numberIn(field, cell),
+    })),
+    DECIMAL_MARKS,
+    readDecimal,
+  );
+
+/** The currency signs and codes beside the file's amounts. */
+export const currencyMarks = (sheet: Sheet, mapping: Mapping): string[] =>
+  [...new Set(cellsOf(sheet, mapping, ['amount']).map(({ cell }) => splitCurrency(cell).currency))].filter(
+    Boolean,
+  );
+
+export const isMarkOf = (currency: string, mark: string) =>
+  mark === currency || mark === currencyPrefix(currency) || mark === `${currency.slice(0, 2)}$`;
+
+function describe<Way extends string>(
+  { row, cell, readings }: Example<Way>,
+  show: (value: string) => string,
+) {
+  return readings.length > 1
+    ? `"${cell}" in row ${row} could be ${readings.map(({ value }) => show(value)).join(' or ')}`
+    : `"${cell}" in row ${row} is written differently from other rows`;
+}
+
+export const dateOrderQuestion = (doubt: Example<DateOrder>) =>
+  `The date order is ambiguous: ${describe(doubt, (day) => formatDay(day, 'D MMMM YYYY'))}. Choose the date order.`;
+
+export const decimalMarkQuestion = (doubt: Example<DecimalMark>) =>
+  `The decimal mark is ambiguous: ${describe(doubt, (value) => value)}. Choose the decimal mark.`;
