@@ -4,6 +4,7 @@ import { fold } from '../text';
 import { IMPORT_FIELDS, type ImportField } from './columns';
 import { type DateOrder, readDay } from './dates';
 import { type DecimalMark, isShortened, readDecimal, splitCurrency, splitUnit } from './numbers';
+import { unescapeFormula } from './write';
 
 /** How one file writes its values. */
 export interface Notation {
@@ -15,7 +16,6 @@ export interface Notation {
 /** A fault is the end of a sentence that begins with the field and the cell. */
 export type CellValue = { value: string | number } | { fault: string };
 
-const FORMULA_GUARD = /^'(?='*[=+\-@\t\r])/;
 const QUOTED_AS_FORMULA = /^="([^"]*)"$/;
 // The replacement character, and the control codes that a wrong encoding or a fixed-width export leaves.
 const GARBLED = /\uFFFD|(?![\t\n])\p{Cc}/u;
@@ -47,7 +47,7 @@ export const numberIn = (field: ImportField, cell: string) =>
 
 function textIn(cell: string): CellValue {
   if (GARBLED.test(cell)) return { fault: 'holds a character that is not text; the encoding may be wrong' };
-  return { value: QUOTED_AS_FORMULA.exec(cell)?.[1] ?? cell.replace(FORMULA_GUARD, '') };
+  return { value: QUOTED_AS_FORMULA.exec(cell)?.[1] ?? unescapeFormula(cell) };
 }
 
 function dayIn(field: ImportField, cell: string, { dateOrder, today }: Notation): CellValue {

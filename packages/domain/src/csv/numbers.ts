@@ -51,7 +51,7 @@ export function readDecimal(number: string, mark: DecimalMark): string | null {
 /** A spreadsheet writes a long number as `1.23457E+11`, and the digits that it leaves out are lost. */
 export function isShortened(number: string): boolean {
   const [, decimals = '', exponent] = /^-?\d[.,](\d+)E\+(\d+)$/.exec(number) ?? [];
-  return Number(exponent) > decimals.length && !decimals.endsWith('0');
+  return Number(exponent) > decimals.length;
 }
 
 /** Sets a life's unit apart, where the cell has one: `5 years` is `5` at 12 months each. */
