@@ -67,3 +67,17 @@ export function selfApprovalProblems(
 }
 
 export const withRequestRejected = (asset: Asset): Asset => ({ ...asset, status: 'active' });
+
+/**
+ * Merges lists that are each in order and partly loaded. It stops where any of them may have more,
+ * so that a later page only ever adds to the end.
+ */
+export function latestFirst<T extends Pick<AssetRequest, 'requestedAt'>>(
+  lists: readonly { items: readonly T[]; hasMore: boolean }[],
+): T[] {
+  const ends = lists.map(({ items, hasMore }) => (hasMore && items.at(-1)?.requestedAt) || '');
+  return lists
+    .flatMap(({ items }) => items)
+    .filter(({ requestedAt }) => ends.every((end) => requestedAt >= end))
+    .sort((a, b) => Number(a.requestedAt < b.requestedAt) - Number(a.requestedAt > b.requestedAt));
+}

@@ -1,3 +1,4 @@
+import { toBase64 } from '@exodus/bytes/base64.js';
 import { z } from 'zod';
 import type { Asset } from '../assets/asset';
 import { readOnlyProblems } from '../assets/status';
@@ -45,6 +46,11 @@ export const attachmentRecord = z.object({
 
 export type NewAttachment = z.output<typeof newAttachment>;
 export type Attachment = z.output<typeof attachmentRecord>;
+
+export const attachmentOf = ({ name, bytes }: { name: string; bytes: Uint8Array }): NewAttachment => ({
+  name: name.slice(-LIMITS.nameLength),
+  data: toBase64(bytes),
+});
 
 /** `3.2 MB`, `48 KB`. */
 export const formatSize = (bytes: number) =>

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { memberRecord } from '../people/records';
+import { fold } from '../text';
 
 export const departmentRecord = z.object({
   id: z.string(),
@@ -37,3 +38,13 @@ export const ENTRY_NOUNS = {
   categories: 'category',
   providers: 'provider',
 } as const satisfies Record<ListName, string>;
+
+/** A copy in the order that lists show: no case, no accents, and `Room 9` before `Room 10`. */
+export const sortedByName = <T>(entries: readonly T[], nameOf: (entry: T) => string): T[] =>
+  entries
+    .map((entry) => ({
+      entry,
+      key: fold(nameOf(entry)).replace(/\d+/g, (digits) => digits.padStart(12, '0')),
+    }))
+    .sort((a, b) => Number(a.key > b.key) - Number(a.key < b.key))
+    .map(({ entry }) => entry);

@@ -1,0 +1,76 @@
+import type { Location } from '@fam/domain/references/records';
+import { counted } from '@fam/domain/text';
+import { useNavigation } from '@react-navigation/native';
+import { View } from 'react-native';
+import { Icon } from '@/components/kit/Icon';
+import { IconButton } from '@/components/kit/IconButton';
+import { Text } from '@/components/kit/Text';
+import { Touchable } from '@/components/kit/Touchable';
+import { useWide } from '@/components/kit/useWide';
+import { PendingMark } from '@/components/sync/PendingMark';
+import { useOrganization } from '@/context/organization';
+import { useReferences } from '@/hooks/useReferences';
+import { EditEntryButton } from './EntryRow';
+
+interface LocationRowProps {
+  location: Location;
+  /** Of the location and all inside it; undefined while they are not known. */
+  totals?: { assetCount: number; bookValue: string | number };
+  indented: boolean;
+  /** For a location with others inside it. */
+  branch?: { open: boolean; toggle: () => void };
+  onEdit?: () => void;
+}
+
+// Deeper levels stop moving in, which would leave no room on a phone. Their paths still place them.
+const DEEPEST_INDENT = 4;
+
+export function LocationRow({ location, totals, indented, branch, onEdit }: LocationRowProps) {
+  const navigation = useNavigation();
+  const { money } = useOrganization();
+  const { tree, nameOf } = useReferences();
+  const step = useWide() ? 28 : 14;
+  const { id, name, parentId } = location;
+  const depth = indented ? Math.min(tree.lineageOf(parentId).length, DEEPEST_INDENT) : 0;
+
+  return (
+    <View
+      testID={`location-${name}`}
+      className="flex-row items-center rounded-2xl border border-line bg-card px-1"
+      style={{ marginLeft: depth * step }}
+    >
+      {branch ? (
+        <IconButton
+          bare
+          icon={branch.open ? 'chevron-down' : 'chevron-forward'}
+          color="brand"
+          label={`${branch.open ? 'Hide' : 'Show'} the locations in ${name}`}
+          onPress={branch.toggle}
+        />
+      ) : (
+        <View className="w-11 items-center">
+          <Icon name="location-outline" color={location.archived ? 'quiet' : 'brand'} />
+        </View>
+      )}
+      <Touchable
+        className="min-h-16 flex-1 flex-row items-center gap-3 rounded-2xl py-2.5 pr-3"
+        onPress={() => navigation.navigate('AssetSelection', { title: tree.pathOf(id), locationId: id })}
+      >
+        <View className="flex-1 items-start">
+          <Text variant="strong">{name}</Text>
+          {parentId && <Text variant="caption">{nameOf('location', parentId)}</Text>}
+          <PendingMark id={id} className="mt-1" />
+        </View>
+        {totals && (
+          <View className="items-end">
+            <Text variant="strong" numeric className="text-[14px]">
+              {money(totals.bookValue)}
+            </Text>
+            <Text variant="caption">{counted(totals.assetCount, 'asset')}</Text>
+          </View>
+        )}
+      </Touchable>
+      {onEdit && <EditEntryButton entry={location} onPress={onEdit} />}
+    </View>
+  );
+}
