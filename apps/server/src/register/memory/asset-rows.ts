@@ -13,7 +13,9 @@ import { TextColumn } from './text-column';
 type Placed = Pick<Asset, 'locationId' | 'departmentId'>;
 
 export interface IndexedAsset
-  extends Placed, Pick<Asset, 'id' | 'tag' | 'name' | 'serial' | 'categoryId' | 'status' | 'condition' | 'updatedAt'> {
+  extends
+    Placed,
+    Pick<Asset, 'id' | 'tag' | 'name' | 'serial' | 'categoryId' | 'status' | 'condition' | 'updatedAt'> {
   terms: Terms;
   /** Where it was before each transfer, oldest first. */
   formerPlaces: readonly (Placed & { leftOn: Day })[];
@@ -157,7 +159,12 @@ export class AssetRows {
 
   private valueUnder(stretch: number, months: number): Minor {
     const { base, baseMonths, salvage, life } = this.stretches.of;
-    return straightLine(base[stretch]!, salvage[stretch]!, life[stretch]! - months, life[stretch]! - baseMonths[stretch]!);
+    return straightLine(
+      base[stretch]!,
+      salvage[stretch]!,
+      life[stretch]! - months,
+      life[stretch]! - baseMonths[stretch]!,
+    );
   }
 
   private addPlace({ locationId, departmentId }: Placed, leftOn: PackedDay): void {

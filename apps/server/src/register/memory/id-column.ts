@@ -59,8 +59,7 @@ export class IdColumn {
     for (let slot = mix(mix(mix(mix(SEED, w3), w2), w1), w0) & last; ; slot = (slot + 1) & last) {
       const row = this.slots[slot]! - 1;
       if (row < 0) return slot;
-      if (d[row]! === w3 && c[row]! === w2 && b[row]! === w1 && a[row]! === w0)
-        return slot;
+      if (d[row]! === w3 && c[row]! === w2 && b[row]! === w1 && a[row]! === w0) return slot;
     }
   }
 

@@ -74,7 +74,8 @@ export class SortedRows {
     return this.order.bytes;
   }
 
-  private readonly compare = (a: number, b: number) => this.key.compare(a, b) || this.rows.tagKeys.compare(a, b);
+  private readonly compare = (a: number, b: number) =>
+    this.key.compare(a, b) || this.rows.tagKeys.compare(a, b);
 
   private countBefore([key, tagKey]: Position, orAt: boolean): number {
     return this.countWhile(this.order.length, (row) => {
@@ -87,7 +88,7 @@ export class SortedRows {
   /** Binary search: how many of the first `length` rows in the order pass a test that later ones fail. */
   private countWhile(length: number, test: (row: number) => boolean): number {
     let low = 0;
-    for (let high = length; low < high; ) {
+    for (let high = length; low < high;) {
       const middle = (low + high) >>> 1;
       if (test(this.order.of.row[middle]!)) low = middle + 1;
       else high = middle;
@@ -104,7 +105,8 @@ export class SortedRows {
       const row = added[left - 1]!;
       const precedes = (other: number) => this.compare(other, row) <= 0;
       // Assets tend to arrive in order, which one comparison shows.
-      const at = unmoved === 0 || precedes(order[unmoved - 1]!) ? unmoved : this.countWhile(unmoved, precedes);
+      const at =
+        unmoved === 0 || precedes(order[unmoved - 1]!) ? unmoved : this.countWhile(unmoved, precedes);
       if (at < unmoved) order.copyWithin(at + left, at, unmoved);
       order[at + left - 1] = row;
       unmoved = at;

@@ -1,0 +1,48 @@
+import type { Account } from '@fam/domain/api/auth';
+import type { Member, Organization } from '@fam/domain/people/records';
+import type { Db, Tables } from '../db/database';
+import { newId } from '../ids';
+
+type User = Account['user'];
+
+export const toOrganization = ({
+  seq,
+  referencesSeq,
+  lifetimeCost,
+  ...org
+}: Tables['organizations']): Organization => org;
+
+/** A user's active memberships, oldest first. */
+export async function membershipsOf(db: Db, userId: string) {
+  const rows = await db
+    .selectFrom('members')
+    .innerJoin('organizations', 'organizations.id', 'members.orgId')
+    .selectAll('organizations')
+    .select(['members.id as memberId', 'members.email', 'members.role'])
+    .where('members.userId', '=', userId)
+    .where('members.status', '=', 'active')
+    .orderBy('members.createdAt')
+    .orderBy('members.id')
+    .execute();
+  return rows.map(({ memberId, email, role, ...org }) => ({
+    org,
+    member: { id: memberId, orgId: org.id, userId, email, role, status: 'active' } satisfies Member,
+  }));
+}
+
+export async function accountOf(db: Db, { id, email }: User): Promise<Account> {
+  const memberships = await membershipsOf(db, id);
+  return {
+    user: { id, email },
+    members: memberships.map(({ member, org }) => ({ ...member, organization: toOrganization(org) })),
+  };
+}
+
+/** The user with this address, who is created if new. */
+export const userWithEmail = (db: Db, email: string, now: Date): Promise<User> =>
+  db
+    .insertInto('users')
+    .values({ id: newId(), email, createdAt: now.toISOString() })
+    .onConflict((conflict) => conflict.column('email').doUpdateSet({ email }))
+    .returning(['id', 'email'])
+    .executeTakeFirstOrThrow();

@@ -1,0 +1,47 @@
+import { booksOf } from '@fam/domain/people/records';
+import { Refusal } from '@fam/domain/refusal';
+import { can, type Permission, ROLE_LABELS } from '@fam/domain/roles';
+import type { FastifyRequest } from 'fastify';
+import type { Scope } from '../scope';
+import type { Services } from '../services';
+import { membershipsOf } from './account';
+import { findSession } from './sessions';
+
+export interface SignedInUser {
+  id: string;
+  email: string;
+  tokenHash: string;
+}
+
+export async function authenticate(services: Services, request: FastifyRequest): Promise<SignedInUser> {
+  const [, token] = /^Bearer +(\S+)$/i.exec(request.headers.authorization ?? '') ?? [];
+  if (!token)
+    throw new Refusal('unauthorized', 'Sign in first, and send the token as Authorization: Bearer TOKEN.');
+  const user = await findSession(services, token);
+  if (!user) throw new Refusal('unauthorized', 'This session has ended. Sign in again.');
+  return user;
+}
+
+/** Reads the membership afresh, so that a removal or a new role holds from the next request. */
+export async function authorize(
+  services: Services,
+  request: FastifyRequest,
+  permission: Permission,
+): Promise<Scope> {
+  const user = await authenticate(services, request);
+  const { db } = services.database;
+  const wanted = request.headers['x-org-id']?.toString().toLowerCase();
+  const memberships = await membershipsOf(db, user.id);
+  const membership = wanted ? memberships.find(({ org }) => org.id === wanted) : memberships[0];
+  if (!membership)
+    throw new Refusal(
+      'no_organization',
+      wanted
+        ? 'You are not a member of this organization.'
+        : 'Create an organization or ask for an invite first.',
+    );
+  const { member, org } = membership;
+  if (!can(member.role, permission))
+    throw new Refusal('forbidden', `Your role, ${ROLE_LABELS[member.role]}, does not allow this.`);
+  return { services, db, org, member, books: booksOf(org, services.now()) };
+}

@@ -1,0 +1,36 @@
+import type { Ddl } from '../ddl';
+
+const request = `
+  id KEY primary key,
+  "orgId" KEY not null,
+  "assetId" KEY not null references assets (id),
+  seq bigint not null,
+  status text not null,
+  "requestedBy" KEY not null references members (id),
+  "requestedAt" KEY not null,
+  "decidedBy" KEY references members (id),
+  "decidedAt" KEY`;
+
+export async function createFieldTables(ddl: Ddl) {
+  await ddl(`create table transfers (${request},
+    "fromLocationId" KEY not null,
+    "toLocationId" KEY not null,
+    "fromDeptId" KEY not null,
+    "toDeptId" KEY not null,
+    reason text not null,
+    "effectiveDate" KEY not null,
+    "movedOn" KEY)`);
+  await ddl(`create table disposals (${request},
+    method text not null,
+    date KEY not null,
+    "recoveredAmount" bigint not null,
+    counterparty text not null,
+    "complianceRef" text not null,
+    notes text not null,
+    "bookValueAtDisposal" bigint not null,
+    "gainLoss" bigint not null)`);
+  for (const table of ['transfers', 'disposals']) {
+    await ddl(`create index "${table}ByAsset" on ${table} ("assetId", seq)`);
+    await ddl(`create index "${table}ByStatus" on ${table} ("orgId", status, seq)`);
+  }
+}

@@ -1,0 +1,12 @@
+import { findPostgres, startPostgres } from './postgres';
+
+/** One private PostgreSQL for the whole run, in which each test server makes a database of its own. */
+export default async function setUp() {
+  if (!findPostgres()) {
+    if (process.env.CI) throw new Error('PostgreSQL is not installed, and CI does not skip its tests.');
+    return;
+  }
+  const postgres = await startPostgres();
+  process.env.TEST_POSTGRES_URL = postgres.url;
+  return postgres.stop;
+}
