@@ -5,11 +5,10 @@ import { View } from 'react-native';
 import { EmptyState } from '@/components/kit/EmptyState';
 import { SheetProvider } from '@/components/kit/SheetFrame';
 import { useWide } from '@/components/kit/useWide';
-import { Header } from '@/components/navigation/Header';
+import { documentTitle, Header } from '@/components/navigation/Header';
 import { SideRail } from '@/components/navigation/TabBar';
 import { useNavigationTheme } from '@/components/navigation/useNavigationTheme';
 import { useOrganization } from '@/context/organization';
-import { APP_NAME } from '@/theme';
 import { navigationRef, type StackParams, type TabName } from './navigation';
 import { linking, SCREENS } from './stack/all-screens';
 import { SyncHost } from './stack/sync/SyncHost';
@@ -34,7 +33,7 @@ export function SignedInNavigator() {
       ref={navigationRef}
       linking={linking}
       theme={useNavigationTheme()}
-      documentTitle={{ formatter: (options) => [options?.title, APP_NAME].filter(Boolean).join(' · ') }}
+      documentTitle={documentTitle}
     >
       <SheetProvider>
         <SyncHost />

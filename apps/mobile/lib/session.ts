@@ -56,3 +56,8 @@ export const switchOrganization = (membership: Membership) => useSessionStore.se
 export const expireSession = () => useSessionStore.setState({ token: null });
 
 export const forgetSession = () => useSessionStore.setState(SIGNED_OUT);
+
+export function chooseServer(serverUrl: string): void {
+  if (serverUrl !== useSessionStore.getState().serverUrl)
+    useSessionStore.setState({ ...SIGNED_OUT, serverUrl });
+}

@@ -29,3 +29,7 @@ export function Header({ back, navigation }: NativeStackHeaderProps) {
     </View>
   );
 }
+
+export const documentTitle = {
+  formatter: (options?: { title?: string }) => [options?.title, APP_NAME].filter(Boolean).join(' · '),
+};

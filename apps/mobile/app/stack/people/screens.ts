@@ -1,4 +1,8 @@
 import type { ScreenTable } from '@/app/navigation';
+import { ActivityScreen } from './ActivityScreen';
+import { CreateOrganizationScreen } from './CreateOrganizationScreen';
+import { MembersScreen } from './MembersScreen';
+import { PasskeysScreen } from './PasskeysScreen';
 
 export type PeopleParams = {
   CreateOrganization: undefined;
@@ -8,4 +12,18 @@ export type PeopleParams = {
   OrganizationSettings: undefined;
 };
 
-export const peopleScreens: ScreenTable<PeopleParams> = {};
+export const peopleScreens: ScreenTable<PeopleParams> = {
+  CreateOrganization: {
+    component: CreateOrganizationScreen,
+    title: 'Create organization',
+    path: 'organizations/new',
+  },
+  Members: { component: MembersScreen, title: 'Members', path: 'members', permission: 'administer' },
+  Passkeys: { component: PasskeysScreen, title: 'Passkeys', path: 'passkeys' },
+  Activity: {
+    component: ActivityScreen,
+    title: 'Activity log',
+    path: 'activity',
+    permission: 'readActivity',
+  },
+};

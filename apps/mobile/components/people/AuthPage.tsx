@@ -1,0 +1,46 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Text } from '@/components/kit/Text';
+import { Logo } from '@/components/navigation/Logo';
+import { APP_NAME } from '@/theme';
+
+/** The frame of each step of signing in. */
+export function AuthPage({
+  title,
+  subtitle,
+  children,
+}: {
+  title: string;
+  subtitle: string;
+  children: ReactNode;
+}) {
+  const { bottom } = useSafeAreaInsets();
+  return (
+    <KeyboardAwareScrollView
+      bottomOffset={96}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={{
+        flexGrow: 1,
+        justifyContent: 'center',
+        padding: 20,
+        paddingBottom: bottom + 48,
+      }}
+    >
+      <View role="main" className="w-full max-w-[400px] gap-4 self-center">
+        <View className="mb-4 flex-row items-center gap-3">
+          <Logo size={48} />
+          <Text className="font-black text-[22px] leading-[28px] tracking-tight">{APP_NAME}</Text>
+        </View>
+        <View className="mb-2 gap-1.5">
+          <Text variant="display" level={1}>
+            {title}
+          </Text>
+          <Text className="text-quiet">{subtitle}</Text>
+        </View>
+        {children}
+      </View>
+    </KeyboardAwareScrollView>
+  );
+}
