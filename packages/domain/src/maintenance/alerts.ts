@@ -1,6 +1,6 @@
 import moment from 'moment';
 import { addDays, type Day } from '../day';
-import { maySee, type Worker } from './due';
+import { dueOrder, maySee, type Worker } from './due';
 import type { Task } from './records';
 
 export const ALERT_HOUR = 9;
@@ -37,6 +37,12 @@ export const alertWindow = <T extends Timing>(tasks: readonly T[], from: Day): {
     .sort((a, b) => Number(a.day > b.day) - Number(a.day < b.day))
     .slice(0, ALERT_WINDOW);
 
-/** A usage task whose threshold a reading has reached. It is announced at once. */
-export const fellDue = (task: Task) =>
-  task.status === 'open' && task.threshold !== null && task.dueDate !== null;
+/** How many of the usage tasks that have fallen due a device keeps track of. */
+export const FALLEN_DUE_WINDOW = 40;
+
+/** The latest usage tasks whose threshold a reading has reached. Each is announced at once. */
+export const fallenDue = (tasks: readonly Task[]) =>
+  tasks
+    .filter(({ status, threshold, dueDate }) => status === 'open' && threshold !== null && dueDate !== null)
+    .sort((a, b) => (dueOrder(a) < dueOrder(b) ? 1 : -1))
+    .slice(0, FALLEN_DUE_WINDOW);

@@ -1,7 +1,7 @@
 import type { Asset } from '../assets/asset';
 import { notActiveProblems, readOnlyProblems } from '../assets/status';
 import { amountProblems, type Books, closedBooksProblems, pastDayProblems } from '../books';
-import { type Day, EARLIEST_DAY } from '../day';
+import { addDays, type Day, EARLIEST_DAY } from '../day';
 import { type Problem, problemIf } from '../refusal';
 import type { Completion, OrderEdit } from './inputs';
 import type { Task } from './records';
@@ -15,10 +15,20 @@ export const endedProblems = ({ status, title, endedOn }: Task): Problem[] =>
     `"${title}" was already ${status === 'done' ? 'completed' : 'cancelled'} on ${endedOn}.`,
   );
 
-/** Checks a plan as it would stand. */
+/** Closed periods keep their count of overdue tasks, so a due date is not moved into them. */
+const dueDateProblems = (
+  field: string,
+  dueDate: Day | null | undefined,
+  was: Task | undefined,
+  books: Books,
+) => (dueDate && dueDate !== was?.dueDate ? closedBooksProblems(field, addDays(dueDate, 1), books) : []);
+
+/** Checks a plan as it would stand. `was` is its open task before an edit. */
 export const planProblems = (
   asset: Pick<Asset, 'status' | 'tag' | 'usageUnit'>,
   plan: Pick<Task, 'intervalDays' | 'intervalUsage' | 'dueDate' | 'threshold'>,
+  was: Task | undefined,
+  books: Books,
 ): Problem[] => [
   ...readOnlyProblems(asset),
   ...problemIf(
@@ -32,17 +42,19 @@ export const planProblems = (
     `${asset.tag} has no meter yet. Log a reading first, or repeat by days.`,
   ),
   ...problemIf(plan.dueDate === null && plan.threshold === null, 'nextDue', 'Due date is required.'),
+  ...dueDateProblems('nextDue', plan.dueDate, was, books),
 ];
 
 export const orderProblems = (
   asset: Pick<Asset, 'status' | 'tag'>,
-  { estCost }: OrderEdit,
+  { estCost, scheduledDate }: OrderEdit,
+  was: Task | undefined,
   books: Books,
-): Problem[] => [...readOnlyProblems(asset), ...amountProblems('estCost', 'Estimated cost', estCost, books)];
-
-/** Closed periods keep their overdue count, so a due date is not set inside them. */
-export const dueDateProblems = (field: string, dueDate: Day, books: Books): Problem[] =>
-  dueDate === books.closedThrough ? [] : closedBooksProblems(field, dueDate, books);
+): Problem[] => [
+  ...readOnlyProblems(asset),
+  ...amountProblems('estCost', 'Estimated cost', estCost, books),
+  ...dueDateProblems('scheduledDate', scheduledDate, was, books),
+];
 
 export const startProblems = (task: Task, asset: Pick<Asset, 'status' | 'tag'>): Problem[] => [
   ...endedProblems(task),

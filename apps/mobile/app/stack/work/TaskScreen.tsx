@@ -1,0 +1,101 @@
+import { completeTask } from '@fam/domain/api/tasks';
+import { CONDITION_LABELS } from '@fam/domain/assets/asset';
+import { withRules } from '@fam/domain/fields';
+import { completion } from '@fam/domain/maintenance/inputs';
+import type { Task } from '@fam/domain/maintenance/records';
+import { completionProblems } from '@fam/domain/maintenance/rules';
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useForm } from 'react-hook-form';
+import type { ScreenProps } from '@/app/navigation';
+import { ErrorState } from '@/components/kit/ErrorState';
+import { DateField } from '@/components/kit/form/DateField';
+import { FormScreen } from '@/components/kit/form/FormScreen';
+import { MoneyField } from '@/components/kit/form/MoneyField';
+import { SelectField } from '@/components/kit/form/SelectField';
+import { TextField } from '@/components/kit/form/TextField';
+import { Grid } from '@/components/kit/Grid';
+import { optionsOf } from '@/components/kit/options';
+import { Screen } from '@/components/kit/Screen';
+import { SkeletonCards } from '@/components/kit/Skeleton';
+import { Text } from '@/components/kit/Text';
+import { toast } from '@/components/kit/toast';
+import { TaskActions } from '@/components/maintenance/TaskActions';
+import { TaskSummary } from '@/components/maintenance/TaskSummary';
+import { dueText, joined } from '@/components/maintenance/wording';
+import { useOrganization } from '@/context/organization';
+import { useTask } from '@/hooks/useTasks';
+import { newId } from '@/lib/ids';
+import { submit } from '@/lib/sync/submit';
+
+const KIND_LABELS = { maintenance: 'Planned maintenance', service: 'Service order' };
+
+export function TaskScreen({ route, navigation }: ScreenProps<'Task'>) {
+  const { data: task, error, refetch } = useTask(route.params.id);
+  const leave = () =>
+    navigation.canGoBack() ? navigation.goBack() : navigation.replace('Tabs', { screen: 'Tasks' });
+
+  if (task?.status === 'open') return <CompleteTask key={task.id} task={task} onEnded={leave} />;
+  return (
+    <Screen title={task?.title ?? 'Task'} subtitle={task && KIND_LABELS[task.kind]} width="narrow">
+      {task ? (
+        <TaskSummary task={task} />
+      ) : error ? (
+        <ErrorState error={error} onRetry={refetch} />
+      ) : (
+        <SkeletonCards />
+      )}
+    </Screen>
+  );
+}
+
+function CompleteTask({ task, onEnded }: { task: Task; onEnded: () => void }) {
+  const { books, today } = useOrganization();
+  const form = useForm({
+    resolver: zodResolver(withRules(completion, (input) => completionProblems(task, input, books))),
+    // The date is always sent, so that work done offline keeps its day however late it syncs.
+    defaultValues: { date: today, cost: null, conditionAfter: null, notes: '' },
+  });
+  const { control } = form;
+  const isService = task.kind === 'service';
+
+  return (
+    <FormScreen
+      title={task.title}
+      subtitle={KIND_LABELS[task.kind]}
+      form={form}
+      submitLabel="Complete task"
+      onSubmit={async (values) => {
+        const body = { ...values, nextTaskId: isService ? undefined : newId() };
+        const result = await submit(completeTask, { params: { id: task.id }, body });
+        const next = result.status === 'saved' && result.reply.next;
+        toast(joined('Task completed', next && `Next: ${dueText(next, today)}`));
+        onEnded();
+      }}
+    >
+      <TaskSummary task={task} />
+      <TaskActions task={task} onEnded={onEnded} />
+      <Text variant="heading" level={2} className="pt-2">
+        Work done
+      </Text>
+      <TextField control={control} name="notes" label="Work notes" multiline />
+      <Grid columns={1} wideColumns={2} gap={16}>
+        <MoneyField
+          control={control}
+          name="cost"
+          label={isService ? 'Actual cost' : 'Cost'}
+          currency={books.currency}
+          required={isService}
+          nullable
+        />
+        <SelectField
+          control={control}
+          name="conditionAfter"
+          label="Condition after"
+          options={optionsOf(CONDITION_LABELS)}
+          noneLabel="Unchanged"
+        />
+        <DateField control={control} name="date" label="Completion date" max={today} required />
+      </Grid>
+    </FormScreen>
+  );
+}

@@ -1,0 +1,60 @@
+import { type Asset, CONDITION_LABELS } from '@fam/domain/assets/asset';
+import { formatDay } from '@fam/domain/day';
+import { Fragment } from 'react';
+import { View } from 'react-native';
+import { Button } from '@/components/kit/Button';
+import { Divider } from '@/components/kit/Card';
+import { SectionCard } from '@/components/kit/SectionCard';
+import { Text } from '@/components/kit/Text';
+import { useOrganization } from '@/context/organization';
+import { useReferences } from '@/hooks/useReferences';
+import { useServiceHistory } from '@/hooks/useTasks';
+import { ReadNote } from './ReadNote';
+import { joined } from './wording';
+
+/** All the maintenance and services done on an asset, latest first. */
+export function ServiceHistory({ asset }: { asset: Asset }) {
+  const { money } = useOrganization();
+  const { nameOf } = useReferences();
+  const history = useServiceHistory(asset.id);
+
+  return (
+    <SectionCard title="Service history" icon="construct-outline" testID="service-history" collapsible>
+      {history.items.length === 0 && <ReadNote read={history} empty="No work has been completed yet." />}
+      {history.items.map((work, index) => (
+        <Fragment key={work.id}>
+          {index > 0 && <Divider />}
+          <View testID="work-done">
+            <View className="flex-row gap-3">
+              <Text variant="strong" className="flex-1">
+                {work.title}
+              </Text>
+              {work.cost !== null && (
+                <Text variant="strong" numeric>
+                  {money(work.cost)}
+                </Text>
+              )}
+            </View>
+            <Text variant="caption">
+              {joined(
+                work.endedOn && formatDay(work.endedOn),
+                nameOf('provider', work.providerId) || nameOf('member', work.completedBy),
+                work.conditionAfter && `Condition after: ${CONDITION_LABELS[work.conditionAfter]}`,
+              )}
+            </Text>
+            {work.notes ? <Text className="pt-1">{work.notes}</Text> : null}
+          </View>
+        </Fragment>
+      ))}
+      {history.hasMore && (
+        <Button
+          label="Show earlier work"
+          variant="plain"
+          small
+          loading={history.isLoadingMore}
+          onPress={history.loadMore}
+        />
+      )}
+    </SectionCard>
+  );
+}

@@ -1,0 +1,44 @@
+import type { Task } from '@fam/domain/maintenance/records';
+import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
+import { View } from 'react-native';
+import { Card } from '@/components/kit/Card';
+import { Icon } from '@/components/kit/Icon';
+import { IconTile } from '@/components/kit/IconTile';
+import { Text } from '@/components/kit/Text';
+import { useOrganization } from '@/context/organization';
+import { useReferences } from '@/hooks/useReferences';
+import { TaskBadges } from './TaskBadges';
+import { joined, KIND_ICONS } from './wording';
+
+export const TaskCard = memo(function TaskCard({ task }: { task: Task }) {
+  const navigation = useNavigation();
+  const { can } = useOrganization();
+  const { nameOf } = useReferences();
+  const people = joined(
+    nameOf('provider', task.providerId),
+    can('allTasks') && (task.assigneeId ? nameOf('member', task.assigneeId) : 'Unassigned'),
+  );
+  return (
+    <Card testID="task" className="gap-3" onPress={() => navigation.navigate('Task', { id: task.id })}>
+      <View className="flex-row items-center gap-3">
+        <IconTile icon={KIND_ICONS[task.kind]} tone={task.kind === 'service' ? 'info' : 'good'} />
+        <View className="flex-1">
+          <Text variant="strong" numberOfLines={2}>
+            {task.title}
+          </Text>
+          <Text variant="caption" numberOfLines={1}>
+            {joined(task.assetTag, task.assetName)}
+          </Text>
+          {people ? (
+            <Text variant="caption" numberOfLines={1}>
+              {people}
+            </Text>
+          ) : null}
+        </View>
+        <Icon name="chevron-forward" size={18} color="quiet" />
+      </View>
+      <TaskBadges task={task} />
+    </Card>
+  );
+});
