@@ -1,5 +1,93 @@
+import { formatDay } from '@fam/domain/day';
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { Button } from '@/components/kit/Button';
+import { ChipRow } from '@/components/kit/Chip';
+import { EmptyState } from '@/components/kit/EmptyState';
 import { Screen } from '@/components/kit/Screen';
+import { Sheet } from '@/components/kit/Sheet';
+import { AsOfChip } from '@/components/reports/AsOfChip';
+import { Dashboard } from '@/components/reports/dashboard/Dashboard';
+import { ReportList } from '@/components/reports/dashboard/ReportList';
+import { ScopeChips } from '@/components/reports/ScopeChips';
+import { Standing } from '@/components/reports/Standing';
+import { SavedAt } from '@/components/sync/SavedAt';
+import { useOrganization } from '@/context/organization';
+import { useBreakdowns, useSummary, type Viewpoint } from '@/hooks/useReports';
 
 export function ReportsScreen() {
-  return <Screen title="Reports" />;
+  const { organization, today } = useOrganization();
+  const [viewpoint, setViewpoint] = useState<Viewpoint>({});
+  const [listing, setListing] = useState(false);
+  const summary = useSummary(viewpoint);
+  const breakdowns = useBreakdowns(viewpoint);
+  const change = (changed: Viewpoint) => setViewpoint({ ...viewpoint, ...changed });
+  const refresh = () => Promise.all([summary.refetch(), breakdowns.refetch()]);
+  // Figures saved on an earlier day are still the figures of that day.
+  const asOf = viewpoint.asOf ?? (summary.isPrevious ? today : (summary.data?.asOf ?? today));
+
+  if (summary.data?.firstPurchaseDate === null)
+    return (
+      <Screen title="Reports" subtitle={organization.name} width="wide" onRefresh={refresh}>
+        <NoAssets />
+      </Screen>
+    );
+
+  return (
+    <Screen
+      title="Reports"
+      subtitle={`As of ${formatDay(asOf)}`}
+      width="wide"
+      onRefresh={refresh}
+      actions={
+        <Button
+          small
+          variant="secondary"
+          icon="document-text-outline"
+          label="All reports"
+          onPress={() => setListing(true)}
+        />
+      }
+    >
+      <ChipRow>
+        <AsOfChip asOf={viewpoint.asOf} onChange={(day) => change({ asOf: day })} />
+        <ScopeChips scope={viewpoint} onChange={change} />
+      </ChipRow>
+      <SavedAt at={summary.savedAt} />
+      <Standing day={asOf} />
+      <Dashboard viewpoint={viewpoint} summary={summary} breakdowns={breakdowns} />
+      {listing && (
+        <Sheet title="All reports" subtitle="On screen, as PDF and as CSV" onClose={() => setListing(false)}>
+          <ReportList viewpoint={viewpoint} onOpen={() => setListing(false)} />
+        </Sheet>
+      )}
+    </Screen>
+  );
+}
+
+function NoAssets() {
+  const navigation = useNavigation();
+  const { can } = useOrganization();
+  return (
+    <EmptyState
+      icon="bar-chart-outline"
+      title="Nothing to report yet"
+      message={`Book value, its trend and the month-end reports appear here once ${can('manageAssets') ? 'you add' : 'a manager adds'} an asset. Past purchases fill in the history.`}
+      action={
+        can('manageAssets') && {
+          label: 'Add an asset',
+          icon: 'add',
+          onPress: () => navigation.navigate('AssetForm'),
+        }
+      }
+    >
+      {can('administer') && (
+        <Button
+          variant="plain"
+          label="Import a CSV file"
+          onPress={() => navigation.navigate('ImportExport')}
+        />
+      )}
+    </EmptyState>
+  );
 }

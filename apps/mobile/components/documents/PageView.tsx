@@ -4,6 +4,7 @@ import type { ReactNode, Ref } from 'react';
 export interface PageViewProps {
   page: Printable;
   title: string;
+  fileName: string;
   ref: Ref<{ print: () => void }>;
 }
 

@@ -7,7 +7,7 @@ const PIXELS_PER_MM = 96 / 25.4;
 const GUTTER = 16;
 
 /** A page as a sheet of paper. Its frame runs no script; it shares the app's origin only to be measured and printed. */
-export function PageView({ page, title, ref }: PageViewProps) {
+export function PageView({ page, title, fileName, ref }: PageViewProps) {
   const frame = useRef<HTMLIFrameElement>(null);
   const [contentHeight, setContentHeight] = useState(0);
   const [zoomed, setZoomed] = useState(false);
@@ -20,7 +20,7 @@ export function PageView({ page, title, ref }: PageViewProps) {
     print() {
       // Chromium names the PDF after the top document, not the frame.
       const appTitle = document.title;
-      document.title = title;
+      document.title = fileName.replace(/\.pdf$/, '');
       frame.current?.contentWindow?.print();
       document.title = appTitle;
     },

@@ -1,0 +1,111 @@
+import type { GridColumn, Line } from '@fam/domain/reports/grid';
+import { formatCell, isNumeric } from '@fam/domain/reports/table';
+import { Fragment, useState } from 'react';
+import { View } from 'react-native';
+import { Button } from '@/components/kit/Button';
+import { cn } from '@/components/kit/cn';
+import { Icon } from '@/components/kit/Icon';
+import { Text } from '@/components/kit/Text';
+import { Touchable } from '@/components/kit/Touchable';
+import { useOpenLink } from './useOpenLink';
+
+interface LedgerProps {
+  columns: readonly GridColumn[];
+  currency: string;
+}
+
+/** Lines for a narrow screen: each leads with its name and main figure, and unfolds to its other columns. */
+export const LedgerLines = ({ lines, ...ledger }: LedgerProps & { lines: readonly Line[] }) =>
+  lines.map((line, index) =>
+    line.kind === 'heading' ? (
+      <Text key={index} variant="label" tone="good" level={3} className="border-t border-line px-4 pb-2 pt-4">
+        {line.label}
+      </Text>
+    ) : (
+      <LedgerLine key={index} line={line} {...ledger} />
+    ),
+  );
+
+function LedgerLine({ line, columns, currency }: LedgerProps & { line: Line }) {
+  const [open, setOpen] = useState(line.kind === 'total');
+  const openLink = useOpenLink();
+  const filled = columns.filter(({ at }) => line.cells[at] != null && line.cells[at] !== '');
+  const textOf = ({ at, type }: GridColumn) => formatCell(line.cells[at] ?? null, type, currency);
+  const inRole = (role: GridColumn['role']) =>
+    filled
+      .filter((column) => column.role === role)
+      .map((column) =>
+        role !== 'figure' && isNumeric(column.type) ? `${column.label}: ${textOf(column)}` : textOf(column),
+      )
+      .join(' · ');
+  // The main figure is named again among the details, since a line has no column headings.
+  const details = filled.filter(({ role }) => role !== 'title' && role !== 'subtitle');
+  const link = line.kind === 'row' ? line.link : undefined;
+  const openRecord = openLink(link);
+  const weight = line.kind !== 'row' && 'font-bold';
+
+  return (
+    <View className={cn('border-t border-line', line.kind === 'row' ? 'bg-ground' : 'bg-card')}>
+      <Touchable
+        aria-expanded={open}
+        onPress={() => setOpen(!open)}
+        className="min-h-12 flex-row items-center gap-2 py-2.5 pl-4 pr-3"
+      >
+        <View className="flex-1">
+          <Text variant="strong" numberOfLines={open ? undefined : 2} className={cn('text-[14px]', weight)}>
+            {line.kind === 'row' ? inRole('title') : line.label}
+          </Text>
+          {inRole('subtitle') ? (
+            <Text variant="caption" numberOfLines={open ? undefined : 1}>
+              {inRole('subtitle')}
+            </Text>
+          ) : null}
+        </View>
+        <Text variant="strong" numeric className={cn('max-w-[65%] text-right text-[14px]', weight)}>
+          {inRole('figure')}
+        </Text>
+        <Icon name={open ? 'chevron-up' : 'chevron-down'} size={14} color="quiet" />
+      </Touchable>
+      {open && (
+        <View className="gap-1.5 pb-3 pl-4 pr-[34px]">
+          {details.map((column, index) => {
+            const closes = !!column.section && column.section !== details[index + 1]?.section;
+            return (
+              <Fragment key={column.at}>
+                {column.section && column.section !== details[index - 1]?.section ? (
+                  <Text variant="label" tone="good" className="pt-2">
+                    {column.section}
+                  </Text>
+                ) : null}
+                <View
+                  className={cn('flex-row justify-between gap-3', closes && 'border-t border-line pt-1.5')}
+                >
+                  <Text variant="caption" className="max-w-[60%]">
+                    {column.label}
+                  </Text>
+                  <Text
+                    variant="caption"
+                    numeric={isNumeric(column.type)}
+                    selectable
+                    className={cn('flex-1 text-right text-ink', closes && 'font-bold')}
+                  >
+                    {textOf(column)}
+                  </Text>
+                </View>
+              </Fragment>
+            );
+          })}
+          {link && openRecord && (
+            <Button
+              small
+              variant="secondary"
+              label={`Open ${link.to}`}
+              onPress={openRecord}
+              className="mt-1 self-start"
+            />
+          )}
+        </View>
+      )}
+    </View>
+  );
+}
