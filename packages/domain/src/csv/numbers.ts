@@ -18,7 +18,7 @@ const written = (group: string, mark: string) =>
 const FORMS: Record<DecimalMark, RegExp> = { point: written(',', '.'), comma: written('.', ',') };
 
 const SIGNS = /^([A-Z]{0,2}\p{Sc}|kr\.?|zł|Kč|Ft|Rs\.?|Rp|RM|R|S?Fr\.?|lei|円|元|원)$/u;
-const NUMBER_AMONG_SIGNS = /^(\D*?\p{L}\.|[^\d.,]*)(.*\d(?:[.,]-*)?)(\D*)$/u;
+const NUMBER_AMONG_SIGNS = /^(\D{0,9}\p{L}\. *|[^\d.,]{0,12})(.{0,60}\d(?:[.,]-*)?)(\D{0,12})$/u;
 
 /** Sets an amount's currency sign or code apart: `-$1,200.00` is `-1,200.00` in `$`. Other words stay, and spoil it. */
 export function splitCurrency(cell: string): { number: string; currency: string } {
