@@ -1,6 +1,7 @@
 import { type NewReading, readingProblems, toThousandths, withReading } from '@fam/domain/assets/usage';
 import { refuseAny } from '@fam/domain/refusal';
 import { newId } from '../ids';
+import { followMeter } from '../maintenance/follow-meter';
 import type { Write } from '../writes/write';
 import { loadForChange } from './load';
 import { saveAsset } from './save';
@@ -29,5 +30,6 @@ export async function logUsage(write: Write, assetId: string, input: NewReading)
     before: { reading: asset.lastUsageReading },
     after: { reading, date, unit: saved.usageUnit, ...(notes && { notes }) },
   });
+  await followMeter(write, saved);
   return toUsageEntry(row);
 }

@@ -1,5 +1,6 @@
 import { Refusal } from '@fam/domain/refusal';
 import { findOwned } from '../db/owned';
+import { followMeter } from '../maintenance/follow-meter';
 import type { Write } from '../writes/write';
 import { loadForChange } from './load';
 import { saveAsset } from './save';
@@ -20,5 +21,6 @@ export async function voidReading(write: Write, assetId: string, entryId: string
     before: { reading: latest.reading },
     after: { reading: lastUsageReading, unit: asset.usageUnit, reason },
   });
+  await followMeter(write, { id: assetId, lastUsageReading });
   return saveAsset(write, asset, { ...asset, lastUsageReading, lastUsageDate: previous?.date ?? null });
 }

@@ -104,6 +104,10 @@ export const completed = (task: Task, input: Completion, by: string, books: Book
 
 export const started = (task: Task): Task => ({ ...task, orderStatus: 'in_progress' });
 
+/** The asset once `task` is completed or cancelled: active again if that service had started. */
+export const withServiceEnded = (asset: Asset, task: Task): Asset =>
+  task.orderStatus === 'in_progress' ? { ...asset, status: 'active' } : asset;
+
 export const cancelled = (task: Task, today: Day): Task => ({
   ...task,
   status: 'cancelled',

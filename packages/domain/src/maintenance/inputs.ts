@@ -71,3 +71,4 @@ export type PlanEdit = z.output<typeof planEdit>;
 export type NewOrder = z.output<typeof newOrder>;
 export type OrderEdit = z.output<typeof orderEdit>;
 export type Completion = z.output<typeof completion>;
+export type OrderCompletion = z.output<typeof orderCompletion>;

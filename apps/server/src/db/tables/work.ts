@@ -1,4 +1,5 @@
 import type { Condition } from '@fam/domain/assets/asset';
+import type { OrderStatus, TaskKind, TaskStatus } from '@fam/domain/maintenance/records';
 import type { Minor } from '@fam/domain/money';
 
 interface OnAsset {
@@ -24,21 +25,30 @@ export interface WorkTables {
     description: string;
     estCost: Minor;
     actualCost: Minor | null;
-    status: 'scheduled' | 'in_progress' | 'completed' | 'cancelled';
+    status: OrderStatus;
   };
   tasks: OnAsset & {
     seq: number;
     planId: string | null;
     serviceOrderId: string | null;
-    kind: 'maintenance' | 'service';
+    kind: TaskKind;
     title: string;
-    dueDate: string | null;
-    status: 'open' | 'done' | 'cancelled';
+    /** `WAITING` until a reading reaches the threshold, so that one index orders all open tasks. */
+    dueDate: string;
+    /** Thousandths. */
+    threshold: number | null;
+    leadDays: number;
+    /** The due date less the lead days, while the task is open and has both. */
+    leadDay: string | null;
+    status: TaskStatus;
     /** The organization's day on which it was completed or cancelled. */
     endedOn: string | null;
     completedAt: string | null;
+    completedBy: string | null;
     cost: Minor | null;
     conditionAfter: Condition | null;
     notes: string;
   };
+  /** The tasks' movements summed by day, so that report indicators cost the same at any size. */
+  taskDays: { orgId: string; day: string; overdue: number; cost: bigint };
 }

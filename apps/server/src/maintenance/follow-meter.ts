@@ -1,0 +1,19 @@
+import type { Asset } from '@fam/domain/assets/asset';
+import { atReading } from '@fam/domain/maintenance/changes';
+import type { Task } from '@fam/domain/maintenance/records';
+import type { Write } from '../writes/write';
+import { saveTasks } from './save-tasks';
+import { openTasksOn } from './task-queries';
+
+/** Makes an asset's usage tasks fall due, or wait again, after its last reading has changed. */
+export async function followMeter(
+  write: Write,
+  asset: Pick<Asset, 'id' | 'lastUsageReading'>,
+): Promise<void> {
+  const follow = (task: Task) => atReading(task, asset.lastUsageReading, write.books.today);
+  const moved = (await openTasksOn(write, asset.id)).filter((task) => {
+    const { dueDate, threshold } = follow(task);
+    return dueDate !== task.dueDate || threshold !== task.threshold;
+  });
+  await saveTasks(write, moved, moved.map(follow));
+}
