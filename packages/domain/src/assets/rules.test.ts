@@ -2,6 +2,7 @@ import { describe, expect, it } from 'vitest';
 import type { Problem } from '../refusal';
 import { BOOKS, sampleAsset, sampleInput } from '../testing/sample-asset';
 import { changedFields, created, edited } from './changes';
+import { restatementOf } from './restatement';
 import {
   deletionProblems,
   editProblems,
@@ -81,6 +82,17 @@ describe('an edit', () => {
 
   it('applies the formula to the new fields', () => {
     expect(edited(asset, { usefulLifeMonths: 48 }, BOOKS).bookValue).toBe('7000.00');
+  });
+
+  it('says what it restates, and that a stated value stands', () => {
+    expect(restatementOf(asset, { name: 'Reach truck' }, BOOKS)).toBeNull();
+    expect(restatementOf(asset, { usefulLifeMonths: 48 }, BOOKS)).toMatch(/15 Feb 2024.*\$8,000.00 to \$7,000.00/);
+    expect(restatementOf(revised, { cost: '13000' }, BOOKS)).toMatch(/stays.*30 Jun 2025, \$5,000.00, still stands/);
+  });
+
+  it('restates nothing before the first charge', () => {
+    const boughtToday = sampleAsset({ purchaseDate: BOOKS.today });
+    expect(restatementOf(boughtToday, { usefulLifeMonths: 48 }, BOOKS)).toBeNull();
   });
 
   it('is judged with the fields it leaves alone', () => {

@@ -119,6 +119,10 @@ function correctionProblems(asset: Asset, corrected: Asset, field: string, books
   );
 }
 
+/** Until its first transfer, an edit can correct an asset's location and department. */
+export const movesOnlyByTransfer = ({ movedOn, status }: Asset) =>
+  movedOn !== null || status === 'pending_transfer';
+
 export function editProblems(asset: Asset, edit: Partial<AssetEdit>, books: Books): Problem[] {
   const unreadable = [...readOnlyProblems(asset), ...costProblems(edit, books)];
   if (unreadable.length > 0) return unreadable;
@@ -127,11 +131,10 @@ export function editProblems(asset: Asset, edit: Partial<AssetEdit>, books: Book
   const corrected = VALUE_FIELDS.find((name) => name in changes);
   const regrouped = GROUPING_FIELDS.find((name) => name in changes);
   const moved = GROUPING_FIELDS.find((name) => name !== 'categoryId' && name in changes);
-  const transferred = asset.movedOn !== null || asset.status === 'pending_transfer';
   return [
     ...(corrected ? correctionProblems(asset, { ...asset, ...changes }, corrected, books) : []),
     ...(moved
-      ? problemIf(transferred, moved, 'Once an asset has a transfer, it moves only by another transfer.')
+      ? problemIf(movesOnlyByTransfer(asset), moved, 'Once an asset has a transfer, it moves only by another transfer.')
       : []),
     // Reports group the past by these, so a correction to one restates it from the purchase on.
     ...(regrouped ? closedBooksProblems(regrouped, asset.purchaseDate, books) : []),

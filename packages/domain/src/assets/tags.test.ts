@@ -11,3 +11,7 @@ it.each([
 ])('follows %s with %s', (tag, next) => {
   expect(nextTag(tag)).toBe(next);
 });
+
+it('counts on from the highest tag of the same series', () => {
+  expect(nextTag('PC-007', ['pc-041', 'PC-012', 'PCX-900', 'PC-500-B', 'CRANE'])).toBe('PC-042');
+});
