@@ -47,7 +47,8 @@ export function EntrySheet({ list, entry, initial, onClose }: EntrySheetProps) {
   };
 
   const remove = async ({ id, name }: ListEntry) => {
-    const message = `It is deleted if nothing ever used it. Otherwise it is archived: records keep it, but forms no longer offer it.`;
+    const message =
+      'It is deleted if no record uses it. Otherwise it is archived: records keep it, but forms no longer offer it.';
     if (!(await confirm({ title: `Remove ${name}?`, message, confirmLabel: 'Remove', destructive: true })))
       return;
     toast(`${name} was ${await removeEntry(list, id)}.`);

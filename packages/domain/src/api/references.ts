@@ -52,7 +52,7 @@ const listEndpoints = <L extends ListName, R extends z.ZodType, N extends z.ZodT
   remove: endpoint({
     method: 'DELETE',
     path: `/${list}/:id` as const,
-    summary: `Delete a ${ENTRY_NOUNS[list]}, or archive it if any record uses it or ever did`,
+    summary: `Delete a ${ENTRY_NOUNS[list]}, or archive it if any record uses it, history included`,
     access: 'administer',
     reply: z.object({ outcome: z.enum(['deleted', 'archived']) }),
   }),

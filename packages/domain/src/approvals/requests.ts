@@ -30,6 +30,8 @@ export const requestQuery = z.strictObject({
   assetId: field.id('Asset').optional(),
 });
 
+export type RequestQuery = z.output<typeof requestQuery>;
+
 /** The id of a new request, who makes it, and when. */
 export interface Asking {
   id: string;

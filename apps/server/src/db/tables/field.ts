@@ -1,3 +1,6 @@
+import type { RequestStatus } from '@fam/domain/approvals/requests';
+import type { Attachment } from '@fam/domain/attachments/attachment';
+import type { DisposalMethod } from '@fam/domain/disposals/disposal';
 import type { Minor } from '@fam/domain/money';
 
 interface Request {
@@ -6,7 +9,7 @@ interface Request {
   assetId: string;
   /** The `seq` at which it was made. */
   seq: number;
-  status: 'pending' | 'approved' | 'rejected';
+  status: RequestStatus;
   requestedBy: string;
   requestedAt: string;
   decidedBy: string | null;
@@ -25,7 +28,7 @@ export interface FieldTables {
     movedOn: string | null;
   };
   disposals: Request & {
-    method: 'scrap' | 'sale' | 'donation' | 'recycling' | 'write_off';
+    method: DisposalMethod;
     date: string;
     recoveredAmount: Minor;
     counterparty: string;
@@ -34,4 +37,12 @@ export interface FieldTables {
     bookValueAtDisposal: Minor;
     gainLoss: Minor;
   };
+  attachments: Attachment & {
+    orgId: string;
+    seq: number;
+    /** A data URI. */
+    thumbnail: string | null;
+  };
+  /** Apart from `attachments`, so that listing them never reads megabytes. */
+  attachmentContents: { id: string; content: Buffer };
 }

@@ -33,4 +33,22 @@ export async function createFieldTables(ddl: Ddl) {
     await ddl(`create index "${table}ByAsset" on ${table} ("assetId", seq)`);
     await ddl(`create index "${table}ByStatus" on ${table} ("orgId", status, seq)`);
   }
+  await ddl(`create index "disposalsByDate" on disposals ("orgId", status, date, id)`);
+  await ddl(`create index "transfersByDate" on transfers ("orgId", "movedOn", id)`);
+
+  await ddl(`create table attachments (
+    id KEY primary key,
+    "orgId" KEY not null,
+    "assetId" KEY not null references assets (id),
+    seq bigint not null,
+    name text not null,
+    "contentType" text not null,
+    size integer not null,
+    "createdBy" KEY not null references members (id),
+    "createdAt" KEY not null,
+    thumbnail text)`);
+  await ddl(`create index "attachmentsByAsset" on attachments ("assetId", seq)`);
+  await ddl(`create table "attachmentContents" (
+    id KEY primary key references attachments (id),
+    content BYTES not null)`);
 }
