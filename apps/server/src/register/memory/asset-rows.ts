@@ -1,5 +1,5 @@
 import { type Asset, CONDITIONS, STATUSES } from '@fam/domain/assets/asset';
-import { type Day, monthsElapsed, pack, type PackedDay } from '@fam/domain/day';
+import { type Day, monthsAfter, monthsElapsed, pack, type PackedDay } from '@fam/domain/day';
 import type { Minor } from '@fam/domain/money';
 import { searchText } from '@fam/domain/register/keys';
 import type { Standing } from '@fam/domain/register/standing';
@@ -130,6 +130,19 @@ export class AssetRows {
     for (let at = this.stretchOn(row, after); until[at]! <= through; at++)
       sum += this.valueUnder(at, baseMonths[at + 1]!) - base[at + 1]!;
     return sum;
+  }
+
+  /** After this day neither its value nor its place changes. */
+  settledOn(row: number): PackedDay {
+    const { start, disposed, firstPlace, firstStretch } = this.assets.of;
+    if (disposed[row] !== NEVER) return disposed[row]!;
+    const place = this.placeOn(row, PRESENT);
+    const stretch = this.stretchOn(row, PRESENT);
+    return Math.max(
+      monthsAfter(start[row]!, this.stretches.of.life[stretch]!),
+      stretch > firstStretch[row]! ? this.stretches.of.until[stretch - 1]! : 0,
+      place > firstPlace[row]! ? this.places.of.until[place - 1]! : 0,
+    );
   }
 
   standingOn(row: number, day: PackedDay): Standing & { life: number } {

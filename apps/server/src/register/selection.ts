@@ -1,0 +1,113 @@
+import type { AssetFilter, Scope } from '@fam/domain/api/register';
+import { CONDITIONS, STATUSES } from '@fam/domain/assets/asset';
+import { type Day, monthsElapsed, pack } from '@fam/domain/day';
+import type { LocationTree } from '@fam/domain/references/location-tree';
+import { searchWords } from '@fam/domain/register/keys';
+import { AGE_BANDS, ageBandAt, NEEDS_ATTENTION } from '@fam/domain/register/standing';
+import { identityKey } from '@fam/domain/text';
+import { type AssetRows, PRESENT } from './memory/asset-rows';
+import { inSlices } from './memory/slices';
+import type { RegisterView } from './memory/view';
+
+/** A view, with what it takes to read a filter against it. */
+export interface Register extends RegisterView {
+  today: Day;
+  /** Needed only by a filter with a `locationId`. */
+  tree: Pick<LocationTree, 'subtreeOf'>;
+}
+
+type PlaceFilter = Pick<AssetFilter, 'locationId' | 'exactLocationId' | 'departmentId'>;
+
+/** Tests a row of `places`; null when the filter allows every place. */
+export function placeTest({ rows, tree }: Register, filter: PlaceFilter): ((place: number) => boolean) | null {
+  const { locationId, exactLocationId, departmentId } = filter;
+  if (!locationId && !exactLocationId && !departmentId) return null;
+  const subtree = locationId ? new Set(tree.subtreeOf(locationId)) : null;
+  const locations = Uint8Array.from(rows.locations.ids, (id) =>
+    Number((subtree?.has(id) ?? true) && id === (exactLocationId ?? id)),
+  );
+  const departments = Uint8Array.from(rows.departments.ids, (id) => Number(id === (departmentId ?? id)));
+  const { location, department } = rows.places.of;
+  return (place) => (locations[location[place]!]! & departments[department[place]!]!) === 1;
+}
+
+/** Clears the marks of the rows in a range that fail one condition. */
+type Sieve = (marks: Uint8Array, from: number, to: number) => void;
+
+const keepEqual =
+  (column: Uint8Array | Int32Array, value: number): Sieve =>
+  (marks, from, to) => {
+    for (let row = from; row < to; row++) marks[row]! &= Number(column[row] === value);
+  };
+
+const keepIf =
+  (test: (row: number) => boolean): Sieve =>
+  (marks, from, to) => {
+    for (let row = from; row < to; row++) if (marks[row] === 1 && !test(row)) marks[row] = 0;
+  };
+
+const keepTag = ({ tagKeys }: AssetRows, key: string): Sieve[] => [
+  keepIf((row) => tagKeys.lengthOf(row) === Buffer.byteLength(key)),
+  (marks, from, to) => tagKeys.keepContaining(key, marks, from, to),
+];
+
+/** Cheapest first, so that the dearer ones see fewer rows. */
+function sievesOf(register: Register, filter: AssetFilter): Sieve[] {
+  const { rows } = register;
+  const { category, status, condition, purchased } = rows.assets.of;
+  const { categoryId, asOf, age, attention, tag } = filter;
+  const day = pack(asOf ?? register.today);
+  const placedOn = asOf ? day : PRESENT;
+  const inPlace = placeTest(register, filter);
+
+  const sieves: Sieve[] = [];
+  if (categoryId) sieves.push(keepEqual(category, rows.categories.find(categoryId)));
+  if (filter.status) sieves.push(keepEqual(status, STATUSES.indexOf(filter.status)));
+  if (filter.condition) sieves.push(keepEqual(condition, CONDITIONS.indexOf(filter.condition)));
+  if (inPlace) sieves.push(keepIf((row) => inPlace(rows.placeOn(row, placedOn))));
+  if (asOf || age || attention) sieves.push(keepIf((row) => rows.isHeld(row, day)));
+  if (age) {
+    const band = AGE_BANDS.indexOf(age);
+    sieves.push(keepIf((row) => ageBandAt(monthsElapsed(purchased[row]!, day)) === band));
+  }
+  if (tag !== undefined) sieves.push(...keepTag(rows, identityKey(tag)));
+  for (const word of searchWords(filter.q ?? '').sort((a, b) => b.length - a.length))
+    sieves.push((marks, from, to) => rows.searchTexts.keepContaining(word, marks, from, to));
+  if (attention) {
+    const needsIt = NEEDS_ATTENTION[attention];
+    sieves.push(keepIf((row) => needsIt(rows.standingOn(row, day))));
+  }
+  return sieves;
+}
+
+/** Marks the rows that a filter matches. The list, its totals and every report select their assets here. */
+export async function select(register: Register, filter: AssetFilter): Promise<Uint8Array> {
+  const sieves = sievesOf(register, filter);
+  if (sieves.length === 0) return register.live;
+  const marks = register.live.slice();
+  await inSlices(marks.length, (from, to) => {
+    for (const sieve of sieves) sieve(marks, from, to);
+  });
+  return marks;
+}
+
+export const eachMarked = (marks: Uint8Array, visit: (row: number) => void) =>
+  inSlices(marks.length, (from, to) => {
+    for (let row = from; row < to; row++) if (marks[row] === 1) visit(row);
+  });
+
+export const isScoped = ({ locationId, departmentId, categoryId }: Scope) =>
+  Boolean(locationId ?? departmentId ?? categoryId);
+
+/** Tests whether the asset that a task, a request or an audit line is about lay in a scope on a day. */
+export function scopeTest(register: Register, scope: Scope, day: Day): (assetId: string) => boolean {
+  const { rows } = register;
+  const inPlace = placeTest(register, scope);
+  const category = scope.categoryId ? rows.categories.find(scope.categoryId) : null;
+  const on = pack(day);
+  return (assetId) => {
+    const row = rows.ids.rowOf(assetId, register.live.length);
+    if (row < 0 || (category !== null && rows.assets.of.category[row] !== category)) return false;
+    return !inPlace || inPlace(rows.placeOn(row, on));
+  };
+}
