@@ -4,6 +4,7 @@ import { type Day, monthsElapsed, pack } from '@fam/domain/day';
 import type { LocationTree } from '@fam/domain/references/location-tree';
 import { searchWords } from '@fam/domain/register/keys';
 import { AGE_BANDS, ageBandAt, NEEDS_ATTENTION } from '@fam/domain/register/standing';
+import type { Period } from '@fam/domain/reports/periods';
 import { identityKey } from '@fam/domain/text';
 import { type AssetRows, PRESENT } from './memory/asset-rows';
 import { inSlices } from './memory/slices';
@@ -52,12 +53,11 @@ const keepTag = ({ tagKeys }: AssetRows, key: string): Sieve[] => [
 ];
 
 /** Cheapest first, so that the dearer ones see fewer rows. */
-function sievesOf(register: Register, filter: AssetFilter): Sieve[] {
+function sievesOf(register: Register, filter: AssetFilter, placedOn = filter.asOf ? pack(filter.asOf) : PRESENT): Sieve[] {
   const { rows } = register;
   const { category, status, condition, purchased } = rows.assets.of;
   const { categoryId, asOf, age, attention, tag } = filter;
   const day = pack(asOf ?? register.today);
-  const placedOn = asOf ? day : PRESENT;
   const inPlace = placeTest(register, filter);
 
   const sieves: Sieve[] = [];
@@ -80,15 +80,24 @@ function sievesOf(register: Register, filter: AssetFilter): Sieve[] {
   return sieves;
 }
 
-/** Marks the rows that a filter matches. The list, its totals and every report select their assets here. */
-export async function select(register: Register, filter: AssetFilter): Promise<Uint8Array> {
-  const sieves = sievesOf(register, filter);
-  if (sieves.length === 0) return register.live;
-  const marks = register.live.slice();
+async function sift({ live }: Register, sieves: Sieve[]): Promise<Uint8Array> {
+  if (sieves.length === 0) return live;
+  const marks = live.slice();
   await inSlices(marks.length, (from, to) => {
     for (const sieve of sieves) sieve(marks, from, to);
   });
   return marks;
+}
+
+/** Marks the rows that a filter matches. The list, its totals and every report select their assets here. */
+export const select = (register: Register, filter: AssetFilter) => sift(register, sievesOf(register, filter));
+
+/** Marks the assets bought in a period, held or not, by their place on its last day. */
+export function selectAdditions(register: Register, scope: Scope, period: Period) {
+  const { purchased } = register.rows.assets.of;
+  const [from, to] = [pack(period.from), pack(period.to)];
+  const bought = keepIf((row) => purchased[row]! >= from && purchased[row]! <= to);
+  return sift(register, [bought, ...sievesOf(register, scope, to)]);
 }
 
 export const eachMarked = (marks: Uint8Array, visit: (row: number) => void) =>

@@ -19,7 +19,6 @@ export type RawFigure = Omit<Figure, 'value'> & { value: Value };
 
 /** A report as a stream of items and the columns to read from them, so that its totals are those of its rows. */
 export interface Report<T> {
-  period: ReportTable['period'];
   columns: ReportColumn<T>[];
   batches: AsyncIterable<Iterable<T>> | Iterable<Iterable<T>>;
   headline(totals: Totals<T>): RawFigure[];
@@ -67,7 +66,7 @@ class Group<T> {
 
 export type TableBody = Pick<
   ReportTable,
-  'period' | 'headline' | 'facts' | 'columns' | 'rows' | 'rowCount' | 'subtotals' | 'total'
+  'headline' | 'facts' | 'columns' | 'rows' | 'rowCount' | 'subtotals' | 'total'
 >;
 
 /** Adds up every item, and writes out those in the window as rows. */
@@ -96,7 +95,6 @@ export async function tabulate<T>(
     columns.map((column) => (column.summed ? cellOf(sum(column), column.type, currency) : null));
   const figureOf = (raw: RawFigure) => ({ ...raw, value: cellOf(raw.value, raw.type, currency) });
   return {
-    period: report.period,
     headline: report.headline({ rowCount, sumOf }).map(figureOf),
     facts: (report.facts ?? []).map(figureOf),
     columns: columns.map(({ label, type, role, summed }) => ({ label, type, role, summed })),

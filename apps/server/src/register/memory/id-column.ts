@@ -14,7 +14,7 @@ function mix(hash: number, word: number): number {
 
 /** The UUID of each row in 16 bytes, and the latest row of each UUID. A Map would take four times the memory. */
 export class IdColumn {
-  private readonly ids = new Columns({ a: Int32Array, b: Int32Array, c: Int32Array, d: Int32Array });
+  private readonly ids = new Columns({ a: Int32Array, b: Int32Array, c: Int32Array, d: Int32Array, earlier: Int32Array });
   /** Open addressing: a row's number plus one, or 0 for an empty slot. */
   private slots = new Int32Array(128);
 
@@ -28,13 +28,17 @@ export class IdColumn {
     b[row] = words[1]!;
     c[row] = words[2]!;
     d[row] = words[3]!;
+    this.ids.of.earlier[row] = earlier;
     this.enter(row);
     return earlier;
   }
 
-  rowOf(id: string): number {
+  /** The id's latest row among the first so many, or -1. */
+  rowOf(id: string, among = this.ids.length): number {
     scratch.write(id.replaceAll('-', ''), 'hex');
-    return this.slots[this.slotOf(words[0]!, words[1]!, words[2]!, words[3]!)]! - 1;
+    let row = this.slots[this.slotOf(words[0]!, words[1]!, words[2]!, words[3]!)]! - 1;
+    while (row >= among) row = this.ids.of.earlier[row]!;
+    return row;
   }
 
   get(row: number): string {
