@@ -20,7 +20,10 @@ export interface Register extends RegisterView {
 type PlaceFilter = Pick<AssetFilter, 'locationId' | 'exactLocationId' | 'departmentId'>;
 
 /** Tests a row of `places`; null when the filter allows every place. */
-export function placeTest({ rows, tree }: Register, filter: PlaceFilter): ((place: number) => boolean) | null {
+export function placeTest(
+  { rows, tree }: Register,
+  filter: PlaceFilter,
+): ((place: number) => boolean) | null {
   const { locationId, exactLocationId, departmentId } = filter;
   if (!locationId && !exactLocationId && !departmentId) return null;
   const subtree = locationId ? new Set(tree.subtreeOf(locationId)) : null;
@@ -53,7 +56,11 @@ const keepTag = ({ tagKeys }: AssetRows, key: string): Sieve[] => [
 ];
 
 /** Cheapest first, so that the dearer ones see fewer rows. */
-function sievesOf(register: Register, filter: AssetFilter, placedOn = filter.asOf ? pack(filter.asOf) : PRESENT): Sieve[] {
+function sievesOf(
+  register: Register,
+  filter: AssetFilter,
+  placedOn = filter.asOf ? pack(filter.asOf) : PRESENT,
+): Sieve[] {
   const { rows } = register;
   const { category, status, condition, purchased } = rows.assets.of;
   const { categoryId, asOf, age, attention, tag } = filter;

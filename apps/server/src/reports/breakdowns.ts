@@ -58,7 +58,12 @@ function locationLines(register: Register, names: Names, direct: Tally[], parent
   const linesBelow = (id: string | null): Line[] => {
     const lines: Line[] = names.tree
       .childrenOf(id)
-      .map(({ id: key, name }) => ({ key, label: name, tally: within.get(key)!, filter: { locationId: key } }))
+      .map(({ id: key, name }) => ({
+        key,
+        label: name,
+        tally: within.get(key)!,
+        filter: { locationId: key },
+      }))
       .filter(({ tally }) => tally.assetCount > 0);
     const own = id === null ? undefined : direct[register.rows.locations.find(id)];
     if (id === null || !own?.assetCount) return lines.length === 1 ? linesBelow(lines[0]!.key) : lines;
@@ -103,7 +108,9 @@ export async function breakdowns(
     asOf,
     byCategory: shares(largestFirst(linesOf('categoryId', categories.ids, by.category, names.category))),
     byLocation: shares(largestFirst(locationLines(register, names, by.location, scope.locationId ?? null))),
-    byDepartment: shares(largestFirst(linesOf('departmentId', departments.ids, by.department, names.department))),
+    byDepartment: shares(
+      largestFirst(linesOf('departmentId', departments.ids, by.department, names.department)),
+    ),
     byCondition: shares(linesOf('condition', CONDITIONS, by.condition, (key) => CONDITION_LABELS[key])),
     byAge: shares(linesOf('age', AGE_BANDS, by.age, (key) => AGE_LABELS[key])),
     attention: shares(linesOf('attention', ATTENTION_KINDS, by.attention, (key) => ATTENTION_LABELS[key])),

@@ -11,17 +11,27 @@ const COLUMNS = [
 ] as const;
 
 const awkwardText = fc.oneof(
-  fc.string({ unit: fc.constantFrom(..."'=+-@\t\r\n\",; aé旋"), maxLength: 6 }),
+  fc.string({ unit: fc.constantFrom(...'\'=+-@\t\r\n",; aé旋'), maxLength: 6 }),
   fc.string({ unit: 'grapheme', maxLength: 12 }),
 );
 const rows = fc.array(
-  fc.tuple(awkwardText, fc.bigInt(-(10n ** 18n), 10n ** 18n).map((minor) => toDecimal(minor, 'USD')), fc.constant('2025-02-28')),
+  fc.tuple(
+    awkwardText,
+    fc.bigInt(-(10n ** 18n), 10n ** 18n).map((minor) => toDecimal(minor, 'USD')),
+    fc.constant('2025-02-28'),
+  ),
 );
-const read = (csv: string) => Papa.parse<string[]>(csv, { delimiter: ',', newline: '\r\n' }).data.slice(0, -1);
+const read = (csv: string) =>
+  Papa.parse<string[]>(csv, { delimiter: ',', newline: '\r\n' }).data.slice(0, -1);
 
 describe('writing CSV', () => {
   it('starts with a byte-order mark and leaves negative amounts as numbers', () => {
-    const csv = csvHeader(COLUMNS) + csvLines(COLUMNS, [['=SUM(A1)', '-400.00', null], ['a, "b"', '0.00', '2025-01-31']]);
+    const csv =
+      csvHeader(COLUMNS) +
+      csvLines(COLUMNS, [
+        ['=SUM(A1)', '-400.00', null],
+        ['a, "b"', '0.00', '2025-01-31'],
+      ]);
     expect(csv).toBe(`\ufeffName,Gain or loss,Date\r\n'=SUM(A1),-400.00,\r\n"a, ""b""",0.00,2025-01-31\r\n`);
   });
 
@@ -29,7 +39,10 @@ describe('writing CSV', () => {
     fc.assert(
       fc.property(rows, rows, (first, second) => {
         const lines = read(csvLines(COLUMNS, first) + csvLines(COLUMNS, second));
-        expect(lines.map(([text, ...rest]) => [unescapeFormula(text), ...rest])).toEqual([...first, ...second]);
+        expect(lines.map(([text, ...rest]) => [unescapeFormula(text), ...rest])).toEqual([
+          ...first,
+          ...second,
+        ]);
       }),
       { seed: 5, numRuns: 300 },
     );

@@ -143,7 +143,11 @@ export function columnsFor<T>() {
 }
 
 /** A summed column's total as a headline figure. */
-export const totalFigure = <T>(totals: Totals<T>, column: ReportColumn<T>, label = column.label): RawFigure => ({
+export const totalFigure = <T>(
+  totals: Totals<T>,
+  column: ReportColumn<T>,
+  label = column.label,
+): RawFigure => ({
   label,
   type: column.type,
   value: totals.sumOf(column),

@@ -14,7 +14,13 @@ function mix(hash: number, word: number): number {
 
 /** The UUID of each row in 16 bytes, and the latest row of each UUID. A Map would take four times the memory. */
 export class IdColumn {
-  private readonly ids = new Columns({ a: Int32Array, b: Int32Array, c: Int32Array, d: Int32Array, earlier: Int32Array });
+  private readonly ids = new Columns({
+    a: Int32Array,
+    b: Int32Array,
+    c: Int32Array,
+    d: Int32Array,
+    earlier: Int32Array,
+  });
   /** Open addressing: a row's number plus one, or 0 for an empty slot. */
   private slots = new Int32Array(128);
 

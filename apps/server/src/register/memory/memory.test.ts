@@ -11,7 +11,10 @@ const COUNT = BLOCK_ROWS * 2 + 77;
 const word = fc.string({ unit: fc.constantFrom(...'abAé旋😀ｚ -'), minLength: 1, maxLength: 5 });
 
 const assets = fc
-  .sample(fc.record({ name: word, serial: word, cost: fc.nat(40), month: fc.integer({ min: 1, max: 9 }) }), { seed: 3, numRuns: COUNT })
+  .sample(fc.record({ name: word, serial: word, cost: fc.nat(40), month: fc.integer({ min: 1, max: 9 }) }), {
+    seed: 3,
+    numRuns: COUNT,
+  })
   .map(({ name, serial, cost, month }, n) => ({
     id: randomUUID(),
     tag: `${serial.trim()}${(n * 7919) % COUNT}`,
@@ -22,8 +25,23 @@ const assets = fc
 const put = (rows: AssetRows, asset: (typeof assets)[number]) =>
   rows.put({
     ...asset,
-    ...{ categoryId: 'c', locationId: 'l', departmentId: 'd', status: 'active', condition: 'good', formerPlaces: [] },
-    terms: { ...asset, cost: Number(asset.cost), salvageValue: 0, usefulLifeMonths: 12, inServiceDate: null, disposalDate: null, revisions: [] },
+    ...{
+      categoryId: 'c',
+      locationId: 'l',
+      departmentId: 'd',
+      status: 'active',
+      condition: 'good',
+      formerPlaces: [],
+    },
+    terms: {
+      ...asset,
+      cost: Number(asset.cost),
+      salvageValue: 0,
+      usefulLifeMonths: 12,
+      inServiceDate: null,
+      disposalDate: null,
+      revisions: [],
+    },
   });
 
 function filled() {
@@ -52,11 +70,16 @@ describe('the columns of the index', () => {
     expect(rows.ids.rowOf(assets[5].id, COUNT)).toBe(5);
   });
 
-  it.each(['a', 'ab', '旋😀', '1a', '00', 'z-'])('find "%s" where plain search does, and never across two rows', (text) => {
-    const marks = Uint8Array.from(assets, (_, row) => Number(row % 5 !== 0));
-    filled().searchTexts.keepContaining(text, marks, 0, COUNT);
-    expect([...marks]).toEqual(assets.map((asset, row) => Number(row % 5 !== 0 && searchText(asset).includes(text))));
-  });
+  it.each(['a', 'ab', '旋😀', '1a', '00', 'z-'])(
+    'find "%s" where plain search does, and never across two rows',
+    (text) => {
+      const marks = Uint8Array.from(assets, (_, row) => Number(row % 5 !== 0));
+      filled().searchTexts.keepContaining(text, marks, 0, COUNT);
+      expect([...marks]).toEqual(
+        assets.map((asset, row) => Number(row % 5 !== 0 && searchText(asset).includes(text))),
+      );
+    },
+  );
 
   it.each(SORTS)('page by %s in the order of a plain sort', async (sort) => {
     const { key, descending } = parseSort(sort);
@@ -67,12 +90,16 @@ describe('the columns of the index', () => {
       if (n % 3001 < 3 || n === COUNT - 1) await sorted.cover(rows.length);
     }
     const keys = assets.map((asset) => sortKeysOf(asset, 'JPY'));
-    const expected = [...assets.keys()].sort((a, b) => compare(keys[a][key], keys[b][key]) || compare(keys[a].tag, keys[b].tag));
+    const expected = [...assets.keys()].sort(
+      (a, b) => compare(keys[a][key], keys[b][key]) || compare(keys[a].tag, keys[b].tag),
+    );
 
     const marks = new Uint8Array(COUNT).fill(1);
     const paged = [];
     while (paged.length < COUNT)
-      paged.push(...sorted.take(marks, 997, descending, paged.length ? sorted.positionOf(paged.at(-1)) : undefined));
+      paged.push(
+        ...sorted.take(marks, 997, descending, paged.length ? sorted.positionOf(paged.at(-1)) : undefined),
+      );
     expect(paged).toEqual(descending ? expected.reverse() : expected);
   });
 });

@@ -13,9 +13,16 @@ interface Line {
   balance: Balance;
 }
 
-export async function depreciationReport({ register, names, scope, period }: ReportRequest): Promise<Report<Line>> {
+export async function depreciationReport({
+  register,
+  names,
+  scope,
+  period,
+}: ReportRequest): Promise<Report<Line>> {
   if (monthsSpanned(period) > LIMITS.trendMonths)
-    throw new Refusal('invalid', `This report covers at most ${LIMITS.trendMonths} months.`, { field: 'from' });
+    throw new Refusal('invalid', `This report covers at most ${LIMITS.trendMonths} months.`, {
+      field: 'from',
+    });
   const months = monthsOf(period);
   const balances = await balancesByCategory(register, scope, months);
   const categoryIds = names.categoriesInOrder(balances.keys());

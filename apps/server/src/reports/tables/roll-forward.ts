@@ -1,4 +1,9 @@
-import { type Balance, BALANCE_AMOUNTS, BALANCE_LABELS, type BalanceAmount } from '@fam/domain/reports/balances';
+import {
+  type Balance,
+  BALANCE_AMOUNTS,
+  BALANCE_LABELS,
+  type BalanceAmount,
+} from '@fam/domain/reports/balances';
 import { columnsFor, type Report, totalFigure } from '@fam/domain/reports/report';
 import { balancesByCategory } from '../scanned-balances';
 import type { ReportRequest } from './request';
@@ -30,6 +35,7 @@ export async function rollForwardReport(request: ReportRequest): Promise<Report<
   return {
     batches: [await rollForwardLines(request)],
     columns: [text('Category', (line) => line.category, { role: 'title' }), ...amounts],
-    headline: (totals) => HEADLINE.map((name) => totalFigure(totals, amounts[BALANCE_AMOUNTS.indexOf(name)]!)),
+    headline: (totals) =>
+      HEADLINE.map((name) => totalFigure(totals, amounts[BALANCE_AMOUNTS.indexOf(name)]!)),
   };
 }
