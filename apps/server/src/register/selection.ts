@@ -8,7 +8,7 @@ import type { Period } from '@fam/domain/reports/periods';
 import { identityKey } from '@fam/domain/text';
 import { type AssetRows, PRESENT } from './memory/asset-rows';
 import { inSlices } from './memory/slices';
-import type { RegisterView } from './memory/view';
+import type { RegisterView } from './memory/register-index';
 
 /** A view, with what it takes to read a filter against it. */
 export interface Register extends RegisterView {

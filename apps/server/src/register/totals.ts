@@ -1,7 +1,7 @@
 import type { AssetFilter } from '@fam/domain/api/register';
 import { pack } from '@fam/domain/day';
-import type { LocationTree } from '@fam/domain/references/location-tree';
 import type { AssetRows } from './memory/asset-rows';
+import type { Tree } from './names';
 import { eachMarked, type Register, select } from './selection';
 import { tallies, Tally } from './tally';
 
@@ -20,7 +20,7 @@ export async function filterTotals(register: Register, filter: AssetFilter) {
 }
 
 /** From a tally for each location's code, one for each location with its descendants. */
-export function subtreeTallies(rows: AssetRows, tree: LocationTree, direct: readonly Tally[]) {
+export function subtreeTallies(rows: AssetRows, tree: Tree, direct: readonly Tally[]) {
   const within = new Map<string, Tally>();
   const gather = ({ id }: { id: string }): Tally => {
     const tally = Tally.of([direct[rows.locations.find(id)], ...tree.childrenOf(id).map(gather)]);
@@ -31,7 +31,7 @@ export function subtreeTallies(rows: AssetRows, tree: LocationTree, direct: read
   return within;
 }
 
-export async function locationTallies(register: Register, tree: LocationTree) {
+export async function locationTallies(register: Register, tree: Tree) {
   const { rows, live } = register;
   const { cost } = rows.assets.of;
   const { location } = rows.places.of;

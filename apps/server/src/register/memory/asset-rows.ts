@@ -118,6 +118,15 @@ export class AssetRows {
     return entryOn(this.places.of.until, this.assets.of.firstPlace[row]!, day);
   }
 
+  placeIdsOn(row: number, day: PackedDay): Placed {
+    const { location, department } = this.places.of;
+    const place = this.placeOn(row, day);
+    return {
+      locationId: this.locations.ids[location[place]!]!,
+      departmentId: this.departments.ids[department[place]!]!,
+    };
+  }
+
   /** For a day up to the disposal date. */
   valueOn(row: number, day: PackedDay): Minor {
     return this.valueUnder(this.stretchOn(row, day), monthsElapsed(this.assets.of.start[row]!, day));

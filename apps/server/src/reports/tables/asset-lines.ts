@@ -51,7 +51,6 @@ export function assetLines(
 export function assetColumns({ register: { rows }, names }: ReportRequest, on: Day) {
   const { text, date, count, money } = columnsFor<number>();
   const { category, purchased, start } = rows.assets.of;
-  const { location, department } = rows.places.of;
   const day = pack(on);
   let latest = { row: -1, tag: '', name: '', serial: '' };
   const labelsOf = (row: number) => (latest.row === row ? latest : (latest = { row, ...rows.labelsOf(row) }));
@@ -60,8 +59,8 @@ export function assetColumns({ register: { rows }, names }: ReportRequest, on: D
     text('Name', (row) => labelsOf(row).name, { role: 'subtitle' }),
     text('Serial', (row) => labelsOf(row).serial, { role: 'csv' }),
     text('Category', (row) => names.category(rows.categories.ids[category[row]!]!), { role: 'csv' }),
-    text('Location', (row) => names.location(rows.locations.ids[location[rows.placeOn(row, day)]!]!)),
-    text('Department', (row) => names.department(rows.departments.ids[department[rows.placeOn(row, day)]!]!)),
+    text('Location', (row) => names.location(rows.placeIdsOn(row, day).locationId)),
+    text('Department', (row) => names.department(rows.placeIdsOn(row, day).departmentId)),
     date('Purchase date', (row) => unpack(purchased[row]!)),
     date('Depreciation start', (row) => unpack(start[row]!), { role: 'csv' }),
     count('Life in months', (row) => rows.standingOn(row, day).life, { role: 'csv' }),
