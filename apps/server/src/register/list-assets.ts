@@ -32,8 +32,16 @@ async function pageByTag({ db, org, books }: Scope, { sort, limit, after }: Pagi
   let query = db.selectFrom('assets').selectAll().where('orgId', '=', org.id);
   if (tag !== undefined) query = query.where('tagKey', '=', identityKey(tag));
   if (after) query = query.where('tagKey', descending ? '<' : '>', after[1]);
-  const rows = await query.orderBy('tagKey', descending ? 'desc' : 'asc').limit(limit + 1).execute();
-  return toPage(rows, limit, (row) => toAsset(row, books), (row) => [sort, [0, row.tagKey]]);
+  const rows = await query
+    .orderBy('tagKey', descending ? 'desc' : 'asc')
+    .limit(limit + 1)
+    .execute();
+  return toPage(
+    rows,
+    limit,
+    (row) => toAsset(row, books),
+    (row) => [sort, [0, row.tagKey]],
+  );
 }
 
 async function pageFromIndex(scope: Scope, { sort, limit, after }: Paging, filter: AssetFilter) {
@@ -48,7 +56,11 @@ async function pageFromIndex(scope: Scope, { sort, limit, after }: Paging, filte
 
   // The ids come from this organization's index. Naming it here too would tempt the planner into a scan.
   const ids = page.map(({ id }) => id);
-  const stored = await db.selectFrom('assets').selectAll().where(among(db, 'id', ids)).execute();
+  const stored = await db
+    .selectFrom('assets')
+    .selectAll()
+    .where(among(db, 'id', ids))
+    .execute();
   const assets = new Map(stored.map((row) => [row.id, toAsset(row, books, filter.asOf)]));
   const items = page.flatMap(({ row, id }) => {
     const asset = assets.get(id);

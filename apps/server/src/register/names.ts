@@ -31,7 +31,8 @@ export async function loadNames(source: Source) {
     category,
     department,
     location: (id: string) => paths.get(id) ?? paths.set(id, tree.pathOf(id)).get(id)!,
-    categoriesInOrder: (ids: Iterable<string>) => [...ids].sort((a, b) => alphabetical(category(a), category(b))),
+    categoriesInOrder: (ids: Iterable<string>) =>
+      [...ids].sort((a, b) => alphabetical(category(a), category(b))),
   };
 }
 

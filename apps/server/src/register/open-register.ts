@@ -5,7 +5,7 @@ import type { Route } from '../http/route';
 import type { Scope } from '../scope';
 import type { Services } from '../services';
 import { RegisterIndexes } from './memory/indexes';
-import { loadTree, type Tree } from './names';
+import { loadTree } from './names';
 import type { Register } from './selection';
 
 const indexesByServer = new WeakMap<Services, RegisterIndexes>();
@@ -36,7 +36,7 @@ const LISTS = {
 } as const;
 
 /** A filter on another organization's record, or on none, is refused rather than answered with zeros. */
-export async function checkFilter(scope: Scope, filter: AssetFilter): Promise<void> {
+async function checkFilter(scope: Scope, filter: AssetFilter): Promise<void> {
   for (const field of Object.keys(LISTS) as (keyof typeof LISTS)[]) {
     const id = filter[field];
     if (id) await findOwned(scope, LISTS[field], id, field);
@@ -44,12 +44,12 @@ export async function checkFilter(scope: Scope, filter: AssetFilter): Promise<vo
 }
 
 /** The caller's register with every write committed before their request, ready for this filter. */
-export async function openRegister(scope: Scope, filter: AssetFilter = {}, tree?: Tree): Promise<Register> {
+export async function openRegister(scope: Scope, filter: AssetFilter = {}): Promise<Register> {
   await checkFilter(scope, filter);
   const view = await indexesOf(scope.services).viewOf(scope.org);
   return {
     ...view,
     today: scope.books.today,
-    tree: tree ?? (filter.locationId ? await loadTree(scope) : new LocationTree([])),
+    tree: filter.locationId ? await loadTree(scope) : new LocationTree([]),
   };
 }

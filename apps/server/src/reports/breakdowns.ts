@@ -14,6 +14,7 @@ import type { Names } from '../register/names';
 import { eachMarked, type Register, select } from '../register/selection';
 import { type Tally, tallies } from '../register/tally';
 import { subtreeTallies } from '../register/totals';
+import type { RegisterRequest } from './tables/request';
 
 interface Line {
   key: string;
@@ -82,10 +83,10 @@ const largestFirst = (lines: Line[]) =>
     .map(({ line }) => line);
 
 export async function breakdowns(
-  register: Register,
-  names: Names,
-  { scope, asOf, currency }: { scope: Scope; asOf: Day; currency: string },
+  { register, names, scope, period }: RegisterRequest,
+  currency: string,
 ): Promise<Breakdowns> {
+  const asOf = period.to;
   const { categories, departments } = register.rows;
   const by = await tallyEveryWay(register, scope, asOf);
   const linesOf = <K extends string>(

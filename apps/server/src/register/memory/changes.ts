@@ -61,10 +61,16 @@ export async function changesAfter(
       .where('seq', '>', after)
       .where('seq', '<=', through)
       .execute(),
-    formerPlacesOf(db, rows.flatMap(({ id, movedOn }) => (movedOn === null ? [] : id))),
+    formerPlacesOf(
+      db,
+      rows.flatMap(({ id, movedOn }) => (movedOn === null ? [] : id)),
+    ),
   ]);
   const changed = rows.map((row) =>
-    Object.assign(row, { terms: termsOfRow(row, org.currency), formerPlaces: formerPlaces.get(row.id) ?? [] }),
+    Object.assign(row, {
+      terms: termsOfRow(row, org.currency),
+      formerPlaces: formerPlaces.get(row.id) ?? [],
+    }),
   );
   return { changed, deletedIds: tombstones.map(({ assetId }) => assetId), through, complete };
 }

@@ -56,7 +56,12 @@ export class RegisterIndex {
   private async loadChunk(committed: number): Promise<void> {
     // SQLite answers without ever leaving the event loop's turn.
     if (!this.complete && this.seq > 0) await setImmediate();
-    const { changed, deletedIds, through, complete } = await changesAfter(this.db, this.org, this.seq, committed);
+    const { changed, deletedIds, through, complete } = await changesAfter(
+      this.db,
+      this.org,
+      this.seq,
+      committed,
+    );
     for (const id of deletedIds) this.rows.remove(id);
     for (const asset of changed) this.rows.put(asset);
     if (changed.length + deletedIds.length > 0) this.latest = null;

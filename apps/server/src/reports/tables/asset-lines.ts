@@ -2,11 +2,10 @@ import { type Day, pack, unpack } from '@fam/domain/day';
 import { columnsFor, type Report } from '@fam/domain/reports/report';
 import type { AssetRows } from '../../register/memory/asset-rows';
 import { pacer } from '../../register/memory/slices';
-import type { ReportRequest } from './request';
+import { BATCH } from '../batches';
+import type { RegisterRequest } from './request';
 
 // What the reports with one line for each asset share. A line is a row of the index.
-
-const BATCH = 1_000;
 
 /** Stable, so that each category keeps the order given. */
 function groupedByCategory(rows: AssetRows, ordered: Int32Array, categoryIds: string[]): Int32Array {
@@ -26,7 +25,7 @@ function groupedByCategory(rows: AssetRows, ordered: Int32Array, categoryIds: st
 
 /** The marked assets by category, and within one by tag or by purchase date. */
 export function assetLines(
-  { register, names }: ReportRequest,
+  { register, names }: RegisterRequest,
   marks: Uint8Array,
   order: 'tag' | 'purchaseDate',
 ): Pick<Report<number>, 'batches' | 'groups' | 'linkOf'> {
@@ -48,7 +47,7 @@ export function assetLines(
 }
 
 /** Which asset it is, where it was on a day, and its terms then. */
-export function assetColumns({ register: { rows }, names }: ReportRequest, on: Day) {
+export function assetColumns({ register: { rows }, names }: RegisterRequest, on: Day) {
   const { text, date, count, money } = columnsFor<number>();
   const { category, purchased, start } = rows.assets.of;
   const day = pack(on);

@@ -5,7 +5,7 @@ import type { Balance } from '@fam/domain/reports/balances';
 import { monthsOf, monthsSpanned, type Period } from '@fam/domain/reports/periods';
 import { columnsFor, countFigure, type Report, totalFigure } from '@fam/domain/reports/report';
 import { balancesByCategory } from '../scanned-balances';
-import type { ReportRequest } from './request';
+import type { RegisterRequest } from './request';
 
 interface Line {
   month: Period;
@@ -18,7 +18,7 @@ export async function depreciationReport({
   names,
   scope,
   period,
-}: ReportRequest): Promise<Report<Line>> {
+}: RegisterRequest): Promise<Report<Line>> {
   if (monthsSpanned(period) > LIMITS.trendMonths)
     throw new Refusal('invalid', `This report covers at most ${LIMITS.trendMonths} months.`, {
       field: 'from',

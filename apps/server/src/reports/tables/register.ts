@@ -2,9 +2,9 @@ import { pack } from '@fam/domain/day';
 import { columnsFor, countFigure, type Report, totalFigure } from '@fam/domain/reports/report';
 import { select } from '../../register/selection';
 import { assetColumns, assetLines } from './asset-lines';
-import type { ReportRequest } from './request';
+import type { RegisterRequest } from './request';
 
-export async function registerReport(request: ReportRequest): Promise<Report<number>> {
+export async function registerReport(request: RegisterRequest): Promise<Report<number>> {
   const { register, scope, period } = request;
   const { rows } = register;
   const costs = rows.assets.of.cost;

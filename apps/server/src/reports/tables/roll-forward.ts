@@ -6,7 +6,7 @@ import {
 } from '@fam/domain/reports/balances';
 import { columnsFor, type Report, totalFigure } from '@fam/domain/reports/report';
 import { balancesByCategory } from '../scanned-balances';
-import type { ReportRequest } from './request';
+import type { RegisterRequest } from './request';
 
 interface Line {
   categoryId: string;
@@ -15,7 +15,7 @@ interface Line {
 }
 
 /** The categories that held or moved anything in the period, by name. */
-export async function rollForwardLines({ register, names, scope, period }: ReportRequest): Promise<Line[]> {
+export async function rollForwardLines({ register, names, scope, period }: RegisterRequest): Promise<Line[]> {
   const balances = await balancesByCategory(register, scope, [period]);
   return names
     .categoriesInOrder(balances.keys())
@@ -25,7 +25,7 @@ export async function rollForwardLines({ register, names, scope, period }: Repor
 
 const HEADLINE: BalanceAmount[] = ['closingBookValue', 'openingBookValue', 'additions', 'charge'];
 
-export async function rollForwardReport(request: ReportRequest): Promise<Report<Line>> {
+export async function rollForwardReport(request: RegisterRequest): Promise<Report<Line>> {
   const { text, money } = columnsFor<Line>();
   const amounts = BALANCE_AMOUNTS.map((amount) =>
     money(BALANCE_LABELS[amount], (line) => line.balance[amount], {
