@@ -1,5 +1,5 @@
-import { hkdfSync, randomBytes } from 'node:crypto';
-import { existsSync, mkdirSync, readFileSync, writeFileSync } from 'node:fs';
+import { hkdfSync, randomBytes, randomUUID } from 'node:crypto';
+import { existsSync, linkSync, mkdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { dirname } from 'node:path';
 import { OperatorError } from './operator-error';
 
@@ -20,7 +20,16 @@ export function readKey(file: string): Buffer {
   return Buffer.from(text, 'hex');
 }
 
+/** The file appears whole or not at all, and where two servers start at once, both use the first one's. */
 export function createKeyFile(file: string): void {
   mkdirSync(dirname(file), { recursive: true, mode: 0o700 });
-  writeFileSync(file, `${newKey().toString('hex')}\n`, { mode: 0o600, flag: 'wx', flush: true });
+  const draft = `${file}.${randomUUID()}`;
+  writeFileSync(draft, `${newKey().toString('hex')}\n`, { mode: 0o600, flush: true });
+  try {
+    linkSync(draft, file);
+  } catch (error) {
+    if (!existsSync(file)) throw error;
+  } finally {
+    rmSync(draft);
+  }
 }

@@ -1,14 +1,25 @@
+import { fileURLToPath } from 'node:url';
+import { keepBackingUp } from '../backups/daily';
+import { refuseUnsafeServing, refuseUnsafeStorage } from '../safe-settings';
 import { createServer } from '../server';
 import { readSettings } from '../settings';
-import { openStorage } from '../storage';
+import { openStorage } from '../storage/open';
 import { runUntilStopped, WEB_DIR } from './run-until-stopped';
+
+const PROGRAM = fileURLToPath(new URL('main.js', import.meta.url));
 
 export async function serve(): Promise<void> {
   const settings = readSettings(process.env);
-  const storage = await openStorage(settings);
-  const server = await createServer(
-    { ...storage, settings, now: () => new Date(), print: console.log, demo: false },
-    WEB_DIR,
-  );
-  await runUntilStopped(server, (url) => console.log(`Listening on ${url}`));
+  refuseUnsafeStorage(settings);
+  refuseUnsafeServing(settings);
+  const print = console.log;
+  const storage = await openStorage(settings, print);
+  const server = await createServer({ ...storage, settings, now: () => new Date(), print, demo: false }, WEB_DIR);
+
+  const closing = new AbortController();
+  server.app.addHook('preClose', async () => closing.abort());
+  await runUntilStopped(server, (url) => {
+    print(`Listening on ${url}`);
+    void keepBackingUp(storage.database.db, PROGRAM, server.app.log, closing.signal);
+  });
 }

@@ -1,7 +1,9 @@
 import { createRequire } from 'node:module';
+import { join } from 'node:path';
 import type BetterSqlite from 'better-sqlite3';
 import { Kysely, sql, SqliteDialect } from 'kysely';
 import { deriveKey } from '../keys';
+import { OperatorError } from '../operator-error';
 import type { Database, Db } from './database';
 
 // The package's own types cannot be reached through its exports; its API is that of better-sqlite3.
@@ -75,4 +77,38 @@ export function openSqlite(file: string, key: Buffer): Database {
 export function openMemoryDatabase(): Database {
   const connection = new Sqlite(':memory:');
   return databaseOver(connection, () => new Sqlite(connection.serialize()));
+}
+
+/** A wrong key and a damaged page look alike: both fail the cipher's check. */
+export const isUnreadable = (error: unknown) =>
+  error instanceof Sqlite.SqliteError && /^SQLITE_(NOTADB|CORRUPT)/.test(error.code);
+
+/** Reads every page and index, and returns the first fault found, or null. */
+export async function sqliteDamage(db: Db): Promise<string | null> {
+  try {
+    const { rows } = await sql<{ integrity_check: string }>`pragma integrity_check(1)`.execute(db);
+    if (rows[0]?.integrity_check !== 'ok') return rows[0]?.integrity_check ?? 'it cannot be checked';
+    const [orphan] = (await sql<{ table: string }>`pragma foreign_key_check`.execute(db)).rows;
+    return orphan ? `a row of ${orphan.table} refers to a missing record` : null;
+  } catch (error) {
+    if (isUnreadable(error)) return 'a page fails its check';
+    throw error;
+  }
+}
+
+/**
+ * Takes a data folder for this process alone, and returns the function that gives it back. The lock is
+ * SQLite's own on an empty file, so the operating system frees it when a process is killed.
+ */
+export function claimFolder(folder: string): () => void {
+  const lock = new Sqlite(join(folder, 'in-use.lock'), { timeout: 1_000 });
+  try {
+    lock.pragma('journal_mode = memory');
+    lock.exec('begin exclusive');
+    return () => void lock.close();
+  } catch (error) {
+    lock.close();
+    if (!(error instanceof Sqlite.SqliteError && error.code === 'SQLITE_BUSY')) throw error;
+    throw new OperatorError(`A server is running on the data in ${folder}. Stop it first.`);
+  }
 }

@@ -1,4 +1,5 @@
 import helmet from '@fastify/helmet';
+import { health } from '@fam/domain/api/operations';
 import { Refusal } from '@fam/domain/refusal';
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import { sql } from 'kysely';
@@ -55,6 +56,9 @@ export async function protect(app: FastifyInstance, services: Services): Promise
 
   app.addHook('onRequest', async (request, reply) => {
     const { endpoint } = request.routeOptions.config;
+    // A load balancer's health check comes without the proxy's headers, and carries nothing.
+    if (request.protocol !== 'https' && !isLoopback(request.ip) && endpoint !== health)
+      throw new Refusal('forbidden', 'This server answers other machines only over HTTPS.');
     if (!endpoint) return;
     reply.header('cache-control', 'no-store');
     const fromThisMachine = !trustProxy && isLoopback(request.ip);

@@ -4,7 +4,7 @@ import { join } from 'node:path';
 import { fileURLToPath } from 'node:url';
 import { createServer } from '../server';
 import { readSettings } from '../settings';
-import { openStorage } from '../storage';
+import { openStorage } from '../storage/open';
 import { clientOf } from './client';
 import { createCompany } from './company';
 import { createDatabase } from './postgres';
@@ -43,7 +43,7 @@ export async function startTestServer({
   let offset = 0;
   const now = () => new Date(Date.now() + offset);
   const server = await createServer(
-    { ...(await openStorage(settings)), settings, now, print, demo: false },
+    { ...(await openStorage(settings, print)), settings, now, print, demo: false },
     WEB_DIR,
   );
   const url = await server.listen();
