@@ -1,5 +1,3 @@
-import { Screen } from '@/components/kit/Screen';
+import { AssetList } from '@/components/assets/list/AssetList';
 
-export function AssetsScreen() {
-  return <Screen title="Assets" />;
-}
+export const AssetsScreen = () => <AssetList title="Assets" />;

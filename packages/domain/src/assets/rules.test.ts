@@ -86,8 +86,12 @@ describe('an edit', () => {
 
   it('says what it restates, and that a stated value stands', () => {
     expect(restatementOf(asset, { name: 'Reach truck' }, BOOKS)).toBeNull();
-    expect(restatementOf(asset, { usefulLifeMonths: 48 }, BOOKS)).toMatch(/15 Feb 2024.*\$8,000.00 to \$7,000.00/);
-    expect(restatementOf(revised, { cost: '13000' }, BOOKS)).toMatch(/stays.*30 Jun 2025, \$5,000.00, still stands/);
+    expect(restatementOf(asset, { usefulLifeMonths: 48 }, BOOKS)).toMatch(
+      /15 Feb 2024.*\$8,000.00 to \$7,000.00/,
+    );
+    expect(restatementOf(revised, { cost: '13000' }, BOOKS)).toMatch(
+      /stays.*30 Jun 2025, \$5,000.00, still stands/,
+    );
   });
 
   it('restates nothing before the first charge', () => {

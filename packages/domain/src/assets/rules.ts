@@ -134,7 +134,11 @@ export function editProblems(asset: Asset, edit: Partial<AssetEdit>, books: Book
   return [
     ...(corrected ? correctionProblems(asset, { ...asset, ...changes }, corrected, books) : []),
     ...(moved
-      ? problemIf(movesOnlyByTransfer(asset), moved, 'Once an asset has a transfer, it moves only by another transfer.')
+      ? problemIf(
+          movesOnlyByTransfer(asset),
+          moved,
+          'Once an asset has a transfer, it moves only by another transfer.',
+        )
       : []),
     // Reports group the past by these, so a correction to one restates it from the purchase on.
     ...(regrouped ? closedBooksProblems(regrouped, asset.purchaseDate, books) : []),

@@ -1,0 +1,74 @@
+import { recordCondition } from '@fam/domain/api/assets';
+import { type Asset, type Condition, CONDITION_LABELS, CONDITIONS } from '@fam/domain/assets/asset';
+import { LIMITS } from '@fam/domain/limits';
+import { useState } from 'react';
+import { View } from 'react-native';
+import { Badge } from '@/components/kit/Badge';
+import { LabelledInput } from '@/components/kit/form/TextField';
+import type { IconName } from '@/components/kit/Icon';
+import { ListRow } from '@/components/kit/ListRow';
+import { Notice } from '@/components/kit/Notice';
+import { Sheet } from '@/components/kit/Sheet';
+import { toast } from '@/components/kit/toast';
+import { messageOf } from '@/lib/errors';
+import { submit } from '@/lib/sync/submit';
+import { CONDITION_TONES } from '../badges';
+
+const CHOICES: Record<Condition, { icon: IconName; description: string }> = {
+  new: { icon: 'sparkles-outline', description: 'Unused, or as good as' },
+  good: { icon: 'checkmark-circle-outline', description: 'Works well, with light wear' },
+  fair: { icon: 'contrast-outline', description: 'Works, with clear wear' },
+  poor: { icon: 'warning-outline', description: 'Needs repair soon' },
+  broken: { icon: 'close-circle-outline', description: 'Cannot be used' },
+};
+
+/** Choosing a condition saves it, so the optional note comes first. */
+export function ConditionSheet({ asset, onClose }: { asset: Asset; onClose: () => void }) {
+  const [note, setNote] = useState('');
+  const [saving, setSaving] = useState(false);
+  const [failure, setFailure] = useState<string>();
+
+  const record = async (condition: Condition) => {
+    setSaving(true);
+    try {
+      await submit(recordCondition, { params: { id: asset.id }, body: { condition, note } });
+      toast(`Condition recorded as ${CONDITION_LABELS[condition].toLowerCase()}`);
+      onClose();
+    } catch (error) {
+      setFailure(messageOf(error));
+      setSaving(false);
+    }
+  };
+
+  return (
+    <Sheet
+      title="Record condition"
+      subtitle={`${asset.tag} · one tap saves`}
+      dirty={note !== ''}
+      onClose={onClose}
+    >
+      {failure ? <Notice tone="danger" message={failure} /> : null}
+      <LabelledInput
+        label="Note"
+        placeholder="Optional"
+        maxLength={LIMITS.notesLength}
+        value={note}
+        onChangeText={setNote}
+      />
+      <View className="gap-2">
+        {CONDITIONS.map((condition) => (
+          <ListRow
+            key={condition}
+            card
+            {...CHOICES[condition]}
+            title={CONDITION_LABELS[condition]}
+            tone={CONDITION_TONES[condition]}
+            value={condition === asset.condition && <Badge label="Current" />}
+            disabled={saving}
+            onPress={() => void record(condition)}
+          />
+        ))}
+      </View>
+    </Sheet>
+  );
+}

@@ -1,0 +1,102 @@
+import { reviseValue } from '@fam/domain/api/assets';
+import { type Asset, termsOf } from '@fam/domain/assets/asset';
+import { newRevision } from '@fam/domain/assets/inputs';
+import { newRevisionProblems } from '@fam/domain/assets/rules';
+import { withRules } from '@fam/domain/fields';
+import { standingOn } from '@fam/domain/value/standing';
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useForm, useWatch } from 'react-hook-form';
+import { Card } from '@/components/kit/Card';
+import { DateField } from '@/components/kit/form/DateField';
+import { FormSheet } from '@/components/kit/form/FormSheet';
+import { MoneyField } from '@/components/kit/form/MoneyField';
+import { NumberField } from '@/components/kit/form/NumberField';
+import { TextField } from '@/components/kit/form/TextField';
+import { Grid } from '@/components/kit/Grid';
+import { Text } from '@/components/kit/Text';
+import { toast } from '@/components/kit/toast';
+import { useOrganization } from '@/context/organization';
+import { newId } from '@/lib/ids';
+import { submit } from '@/lib/sync/submit';
+import { ValueChange } from './ValueChange';
+
+const revisionFields = newRevision.omit({ id: true, version: true });
+// The preview need not wait for the reason.
+const previewFields = revisionFields.omit({ reason: true }).strip();
+
+export function ReviseSheet({ asset, onClose }: { asset: Asset; onClose: () => void }) {
+  const { books, today } = useOrganization();
+  const { currency } = books;
+  const { usefulLifeMonths, salvageValue } = asset.revisions.at(-1) ?? asset;
+  const form = useForm({
+    resolver: zodResolver(withRules(revisionFields, (input) => newRevisionProblems(asset, input, books))),
+    defaultValues: { effectiveDate: today, usefulLifeMonths, salvageValue, bookValue: null, reason: '' },
+  });
+  const { control } = form;
+
+  const draft = previewFields.safeParse(useWatch({ control })).data;
+  const fits = draft && newRevisionProblems(asset, { ...draft, reason: '' }, books).length === 0;
+  const before = termsOf(asset, currency);
+  const after = fits && termsOf({ ...asset, revisions: [...asset.revisions, draft] }, currency);
+  const used = after && standingOn(after, draft.effectiveDate).monthsUsed;
+
+  return (
+    <FormSheet
+      title="Revise value"
+      subtitle={`${asset.tag} · earlier figures stay`}
+      form={form}
+      submitLabel="Save revision"
+      onClose={onClose}
+      onSubmit={async (values) => {
+        await submit(reviseValue, {
+          params: { id: asset.id },
+          body: { ...values, id: newId(), version: asset.version },
+        });
+        toast('Value revised');
+        onClose();
+      }}
+    >
+      <DateField
+        control={control}
+        name="effectiveDate"
+        label="Effective date"
+        required
+        min={asset.purchaseDate}
+        max={today}
+      />
+      <Grid columns={2}>
+        <NumberField
+          control={control}
+          name="usefulLifeMonths"
+          label="Useful life"
+          suffix="months"
+          required
+          hint={used ? `In all, with the ${used} used` : 'In all, from the start'}
+        />
+        <MoneyField
+          control={control}
+          name="salvageValue"
+          label="Salvage value"
+          currency={currency}
+          required
+        />
+      </Grid>
+      <MoneyField
+        control={control}
+        name="bookValue"
+        label="Book value on that date"
+        currency={currency}
+        nullable
+        hint="For a write-down or an opening balance. Blank carries the value over."
+      />
+      <TextField control={control} name="reason" label="Reason" required />
+      <Card>
+        {after ? (
+          <ValueChange before={before} after={after} alsoOn={draft.effectiveDate} />
+        ) : (
+          <Text variant="caption">The new figures show here once the terms fit together.</Text>
+        )}
+      </Card>
+    </FormSheet>
+  );
+}
