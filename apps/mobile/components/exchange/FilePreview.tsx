@@ -6,9 +6,13 @@ import { IconButton } from '@/components/kit/IconButton';
 import { Notice } from '@/components/kit/Notice';
 import { Screen } from '@/components/kit/Screen';
 import { type ImportOutcome, useSheet } from '@/hooks/useImport';
-import type { PickedFile } from '@/lib/exchange/pick-file';
 import { type Encoding, EncodingField } from './EncodingField';
 import { SheetPreview } from './SheetPreview';
+
+export interface PickedFile {
+  name: string;
+  bytes: Uint8Array;
+}
 
 interface FilePreviewProps {
   file: PickedFile;

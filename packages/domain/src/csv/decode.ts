@@ -21,7 +21,7 @@ export const ENCODINGS = {
   'euc-kr': 'Korean (EUC-KR)',
 } as const;
 
-/** A file that cannot be read at all. With the cause `encoding`, another encoding may do. */
+/** A file that cannot be read at all. With the fault `encoding`, another encoding may do. */
 export class UnreadableFile extends Error {
   constructor(
     readonly fault: 'encoding' | 'content',
@@ -31,14 +31,6 @@ export class UnreadableFile extends Error {
   }
 }
 
-export function refuseOversized(byteCount: number): void {
-  if (byteCount > LIMITS.importBytes)
-    throw new UnreadableFile(
-      'content',
-      `The file is larger than the limit of ${LIMITS.importBytes / 2 ** 20} MB. Split it into smaller files.`,
-    );
-}
-
 // A zip archive (.xlsx, .ods, .numbers), and the compound file of .xls.
 const WORKBOOK_SIGNATURES = [
   [0x50, 0x4b, 0x03, 0x04],
@@ -46,7 +38,11 @@ const WORKBOOK_SIGNATURES = [
 ];
 
 export function decodeFile(bytes: Uint8Array, encoding = 'utf-8'): string {
-  refuseOversized(bytes.length);
+  if (bytes.length > LIMITS.importBytes)
+    throw new UnreadableFile(
+      'content',
+      `The file is larger than the limit of ${LIMITS.importBytes / 2 ** 20} MB. Split it into smaller files.`,
+    );
   if (WORKBOOK_SIGNATURES.some((signature) => signature.every((byte, index) => bytes[index] === byte)))
     throw new UnreadableFile(
       'content',

@@ -2,7 +2,7 @@ import { LIMITS } from '@fam/domain/limits';
 import { counted } from '@fam/domain/text';
 import { useState } from 'react';
 import { ExportCard } from '@/components/exchange/ExportCard';
-import { FilePreview } from '@/components/exchange/FilePreview';
+import { FilePreview, type PickedFile } from '@/components/exchange/FilePreview';
 import { ImportResult } from '@/components/exchange/ImportResult';
 import { Button } from '@/components/kit/Button';
 import { Notice } from '@/components/kit/Notice';
@@ -13,7 +13,10 @@ import { NeedsConnection } from '@/components/sync/NeedsConnection';
 import type { ImportOutcome } from '@/hooks/useImport';
 import { useOnline } from '@/hooks/useSync';
 import { messageOf } from '@/lib/errors';
-import { type PickedFile, pickFile } from '@/lib/exchange/pick-file';
+import { pickFile } from '@/lib/files/pick-file';
+
+// Phones label CSV files in too many ways to list.
+const ANY_TYPE = '*/*';
 
 export function ImportExportScreen() {
   const online = useOnline();
@@ -41,7 +44,7 @@ export function ImportExportScreen() {
           label="Choose a CSV file"
           icon="document-text-outline"
           disabled={!online}
-          onPress={() => void pickFile().then(setFile, setFailure)}
+          onPress={() => void pickFile(ANY_TYPE, LIMITS.importBytes).then(setFile, setFailure)}
         />
         <Text variant="caption" className="text-center">
           Up to {counted(LIMITS.importRows, 'row')} and {LIMITS.importBytes / 2 ** 20} MB a file
