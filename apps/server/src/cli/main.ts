@@ -17,6 +17,23 @@ program
   .description('serve a sample company from memory, to this machine only')
   .action(async () => (await import('./demo')).demo());
 
+program
+  .command('backup')
+  .description('write an encrypted backup, even while the server runs, and print its path')
+  .option('--if-due', 'only if the last one is a day old; then prune old daily backups')
+  .action(async (options: { ifDue?: boolean }) => (await import('./data-commands')).backup(options));
+
+program
+  .command('restore')
+  .description('replace the data with a backup, keeping what was there; the server must be stopped')
+  .argument('<file>', 'the backup')
+  .action(async (file: string) => (await import('./data-commands')).restore(file));
+
+program
+  .command('verify')
+  .description("check the database's integrity, and recompute the ledger from the assets")
+  .action(async () => (await import('./data-commands')).verify());
+
 try {
   await program.parseAsync();
 } catch (error) {

@@ -1,7 +1,9 @@
+import { buildServer } from '../../../../scripts/checkout.mjs';
 import { findPostgres, startPostgres } from './postgres';
 
-/** One private PostgreSQL for the whole run, in which each test server makes a database of its own. */
+/** Builds the program, and starts one private PostgreSQL in which each test server makes a database of its own. */
 export default async function setUp() {
+  buildServer();
   if (!findPostgres()) {
     if (process.env.CI) throw new Error('PostgreSQL is not installed, and CI does not skip its tests.');
     return;
