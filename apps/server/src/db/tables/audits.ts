@@ -1,30 +1,27 @@
-import type { Condition } from '@fam/domain/assets/asset';
+import type { Audit, AuditLine } from '@fam/domain/audits/records';
 
 export interface AuditTables {
-  audits: {
-    id: string;
-    orgId: string;
+  audits: Pick<Audit, 'id' | 'orgId' | 'name' | 'status' | 'startedAt' | 'closedAt'> & {
     seq: number;
-    name: string;
     /** JSON: string[] */
     locationIds: string;
-    status: 'open' | 'closed';
-    startedAt: string;
-    closedAt: string | null;
+    /** JSON: string[] */
+    locations: string;
     /** The organization's day of `closedAt`. */
     closedOn: string | null;
+    unchecked: number;
     found: number;
     missing: number;
+    unexpected: number;
+    notCounted: number;
   };
-  auditLines: {
-    id: string;
+  auditLines: AuditLine & {
     orgId: string;
+    /** Closing an audit leaves it as it is: devices keep the lines of open audits only. */
     seq: number;
-    auditId: string;
-    assetId: string | null;
-    tag: string;
-    result: 'unchecked' | 'found' | 'missing' | 'unexpected';
-    condition: Condition | null;
-    note: string;
+    /** `fold(tag)` */
+    sortKey: string;
+    /** `searchText` of the tag and name. */
+    search: string;
   };
 }
