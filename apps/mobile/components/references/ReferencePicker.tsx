@@ -16,17 +16,19 @@ interface ReferencePickerProps {
   clearable?: boolean;
   /** Looks like a filter chip rather than a field. */
   chip?: boolean;
+  /** Offers archived entries too, which a report on a past date may need. */
+  withArchived?: boolean;
 }
 
 /** Chooses an entry outside a form, for a filter or a report's scope. */
 export function ReferencePicker(props: ReferencePickerProps) {
-  const { kind, value, onChange, clearable = true, chip, label = KIND_LABELS[kind] } = props;
+  const { kind, value, onChange, clearable = true, chip, withArchived, label = KIND_LABELS[kind] } = props;
   const { placeholder = `Any ${label.toLowerCase()}` } = props;
   const references = useReferences();
   const [open, setOpen] = useState(false);
   const options = useMemo(
-    () => (open ? choicesOf(kind, references, [value]) : []),
-    [open, kind, references, value],
+    () => (open ? choicesOf(kind, references, withArchived ? 'all' : [value]) : []),
+    [open, kind, references, value, withArchived],
   );
   const text = references.nameOf(kind, value);
 

@@ -37,10 +37,10 @@ function candidatesOf(kind: ReferenceKind, { lists, nameOf }: ReferenceIndex): C
   }));
 }
 
-/** What a picker offers, by name. An archived entry, or a member who takes no tasks, shows only if chosen. */
-export const choicesOf = (kind: ReferenceKind, index: ReferenceIndex, chosen: readonly unknown[]) =>
+/** What a picker offers, by name. An archived entry, or a member who takes no tasks, shows only if `kept`. */
+export const choicesOf = (kind: ReferenceKind, index: ReferenceIndex, kept: readonly unknown[] | 'all') =>
   sortedByName(candidatesOf(kind, index), ({ label }) => label)
-    .filter(({ retired, value }) => !retired || chosen.includes(value))
+    .filter(({ retired, value }) => !retired || kept === 'all' || kept.includes(value))
     .map(({ retired, ...option }): PickerOption => option);
 
 /** The current or the archived entries of a list whose name, path, contact or services hold the search. */

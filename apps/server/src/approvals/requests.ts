@@ -51,7 +51,8 @@ export async function listRequests<T extends Table, Item>(
     .orderBy('request.seq', 'desc')
     .limit(limit + 1);
   if (status) query = query.where('request.status', '=', status);
-  return toPage((await query.execute()) as RequestRow<T>[], limit, toItem, ({ seq }) => seq);
+  const rows: unknown[] = await query.execute();
+  return toPage(rows as RequestRow<T>[], limit, toItem, ({ seq }) => seq);
 }
 
 /** Marks a pending request as decided. The caller changes the asset and records the event. */

@@ -15,6 +15,7 @@ import { decideRequest, type RequestRow, requestRowOf } from '../approvals/reque
 import { loadForChange } from '../assets/load';
 import { saveAsset } from '../assets/save';
 import { newId } from '../ids';
+import { endWorkOn } from '../maintenance/end-work';
 import type { Write } from '../writes/write';
 
 type Amount = 'recoveredAmount' | 'bookValueAtDisposal' | 'gainLoss';
@@ -68,6 +69,7 @@ export async function approveDisposal(write: Write, id: string): Promise<Disposa
   // The books may have closed since the request.
   refuseAny(closedBooksProblems('date', disposal.date, write.books));
   await saveAsset(write, asset, withDisposalApproved(asset, disposal));
+  await endWorkOn(write, asset.id);
   record(write, 'disposal.approved', disposal);
   return disposal;
 }
