@@ -34,7 +34,10 @@ function RoleField({ control }: { control: Control<{ email: string; role: Role }
 
 export function InviteSheet({ onClose }: { onClose: () => void }) {
   const online = useOnline();
-  const form = useForm({ resolver: zodResolver(memberFields), defaultValues: { email: '', role: 'viewer' } });
+  const form = useForm({
+    resolver: zodResolver(memberFields),
+    defaultValues: { email: '', role: 'viewer' as Role },
+  });
   return (
     <FormSheet
       title="Invite someone"
