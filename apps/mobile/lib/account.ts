@@ -1,7 +1,10 @@
 import { getAccount, signOut as revokeToken } from '@fam/domain/api/auth';
+import type { BodyOf } from '@fam/domain/api/endpoint';
+import { editOrganization } from '@fam/domain/api/organizations';
 import { call } from './api/call';
 import { applyAccount, forgetSession, useSessionStore } from './session';
 import { wipeDevice } from './sync/current';
+import { submit } from './sync/submit';
 
 let latestRefresh = 0;
 
@@ -12,6 +15,11 @@ export async function refreshAccount(orgId?: string): Promise<void> {
   const account = await call(getAccount, {});
   const current = orgId !== undefined || refresh === latestRefresh;
   if (current && token === useSessionStore.getState().token) applyAccount(account, orgId);
+}
+
+export async function saveOrganization(id: string, body: BodyOf<typeof editOrganization>): Promise<void> {
+  await submit(editOrganization, { params: { id }, body });
+  await refreshAccount(id);
 }
 
 /** With no connection the token cannot be revoked; it is forgotten here and expires on the server. */

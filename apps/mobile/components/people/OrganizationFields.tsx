@@ -1,6 +1,6 @@
 import type { organizationFields } from '@fam/domain/api/organizations';
-import { addMonths, formatDay } from '@fam/domain/day';
 import { CURRENCIES } from '@fam/domain/money';
+import { monthName } from '@fam/domain/people/months';
 import { type Control, useWatch } from 'react-hook-form';
 import type { z } from 'zod';
 import { PickerField } from '@/components/kit/form/PickerField';
@@ -17,7 +17,7 @@ const CURRENCY_OPTIONS = [...CURRENCIES]
 
 const MONTH_OPTIONS = Array.from({ length: 12 }, (_, index) => ({
   value: index + 1,
-  label: formatDay(addMonths('2000-01-01', index), 'MMMM'),
+  label: monthName(index + 1),
 }));
 
 export function OrganizationFields({ control }: { control: Control<OrganizationValues> }) {

@@ -1,3 +1,5 @@
-import type { Route } from '../http/route';
+import * as api from '@fam/domain/api/activity';
+import { readRoute } from '../http/route';
+import { listEvents } from './list-events';
 
-export const activityRoutes: Route[] = [];
+export const activityRoutes = [readRoute(api.listActivity, (scope, { query }) => listEvents(scope, query))];

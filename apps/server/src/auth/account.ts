@@ -2,6 +2,8 @@ import type { Account } from '@fam/domain/api/auth';
 import type { Member, Organization } from '@fam/domain/people/records';
 import type { Db, Tables } from '../db/database';
 import { newId } from '../ids';
+import { acceptInvitations } from '../members/accept-invitations';
+import type { Services } from '../services';
 
 type User = Account['user'];
 
@@ -30,8 +32,10 @@ export async function membershipsOf(db: Db, userId: string) {
   }));
 }
 
-export async function accountOf(db: Db, { id, email }: User): Promise<Account> {
-  const memberships = await membershipsOf(db, id);
+/** Who a user is, once any invitations to their address have been taken up. */
+export async function accountOf(services: Services, { id, email }: User): Promise<Account> {
+  await acceptInvitations(services, { id, email });
+  const memberships = await membershipsOf(services.database.db, id);
   return {
     user: { id, email },
     members: memberships.map(({ member, org }) => ({ ...member, organization: toOrganization(org) })),

@@ -1,4 +1,4 @@
-import { booksOf } from '@fam/domain/people/records';
+import { booksOf, type Member } from '@fam/domain/people/records';
 import { Refusal } from '@fam/domain/refusal';
 import { can, type Permission, ROLE_LABELS } from '@fam/domain/roles';
 import type { FastifyRequest } from 'fastify';
@@ -22,6 +22,17 @@ export async function authenticate(services: Services, request: FastifyRequest):
   return user;
 }
 
+export function requirePermission({ role }: Member, permission: Permission): void {
+  if (!can(role, permission))
+    throw new Refusal('forbidden', `Your role, ${ROLE_LABELS[role]}, does not allow this.`);
+}
+
+/** The organization that the path itself names, which then needs no `X-Org-Id`. */
+const orgInPath = ({ routeOptions, params }: FastifyRequest) =>
+  routeOptions.url?.startsWith('/organizations/:id')
+    ? (params as { id: string }).id.toLowerCase()
+    : undefined;
+
 /** Reads the membership afresh, so that a removal or a new role holds from the next request. */
 export async function authorize(
   services: Services,
@@ -32,7 +43,8 @@ export async function authorize(
   const { db } = services.database;
   const wanted = request.headers['x-org-id']?.toString().toLowerCase();
   const memberships = await membershipsOf(db, user.id);
-  const membership = wanted ? memberships.find(({ org }) => org.id === wanted) : memberships[0];
+  const membershipIn = (orgId?: string) => memberships.find(({ org }) => org.id === orgId);
+  const membership = wanted ? membershipIn(wanted) : (membershipIn(orgInPath(request)) ?? memberships[0]);
   if (!membership)
     throw new Refusal(
       'no_organization',
@@ -41,7 +53,6 @@ export async function authorize(
         : 'Create an organization or ask for an invite first.',
     );
   const { member, org } = membership;
-  if (!can(member.role, permission))
-    throw new Refusal('forbidden', `Your role, ${ROLE_LABELS[member.role]}, does not allow this.`);
+  requirePermission(member, permission);
   return { services, db, org, member, books: booksOf(org, services.now()) };
 }

@@ -3,7 +3,7 @@ import type { Services } from '../services';
 
 const SESSION_MS = 30 * 24 * 60 * 60 * 1000;
 
-const hashOf = (token: string) => createHash('sha256').update(token).digest('base64url');
+export const hashOf = (token: string) => createHash('sha256').update(token).digest('base64url');
 
 /** Returns the token, of which only a hash is stored. The demo and the tests choose their own. */
 export async function startSession(
@@ -13,6 +13,11 @@ export async function startSession(
 ): Promise<string> {
   const createdAt = now().toISOString();
   const expiresAt = new Date(now().getTime() + lasts).toISOString();
+  await database.db
+    .deleteFrom('sessions')
+    .where('userId', '=', userId)
+    .where('expiresAt', '<=', createdAt)
+    .execute();
   await database.db
     .insertInto('sessions')
     .values({ tokenHash: hashOf(token), userId, createdAt, expiresAt })

@@ -3,6 +3,7 @@ import { RESULT_LABELS } from '../audits/records';
 import { formatDay, isDay } from '../day';
 import { METHOD_LABELS } from '../disposals/disposal';
 import { formatMoney, groupDigits } from '../money';
+import { monthName } from '../people/months';
 import { ROLE_LABELS } from '../roles';
 import { counted } from '../text';
 import type { ActivityEvent, EventValues } from './events';
@@ -22,7 +23,7 @@ const count: Format = (value) => groupDigits(value);
 const months: Format = (value) => counted(Number(value), 'month');
 const days: Format = (value) => counted(Number(value), 'day');
 const meter: Format = (value, { values }) => [groupDigits(value), values.unit].filter(Boolean).join(' ');
-const monthName: Format = (month) => formatDay(`2000-${month.padStart(2, '0')}-01`, 'MMMM');
+const month: Format = (value) => monthName(Number(value));
 const labelled =
   (labels: Record<string, string>): Format =>
   (value) =>
@@ -81,7 +82,7 @@ const FIELDS: Record<string, [label: string, format?: Format]> = {
   services: ['Services'],
   archived: ['Archived', labelled({ true: 'Yes', false: 'No' })],
   currency: ['Currency'],
-  fiscalStartMonth: ['Fiscal year starts', monthName],
+  fiscalStartMonth: ['Fiscal year starts', month],
   timeZone: ['Time zone'],
   closedThrough: ['Closed through', day],
   expected: ['Expected', count],

@@ -29,3 +29,32 @@ export const createOrganization = endpoint({
   reply: organizationRecord,
   creates: true,
 });
+
+export const editOrganization = endpoint({
+  method: 'PATCH',
+  path: '/organizations/:id',
+  summary: 'Change the settings, or close the books through a day (null reopens them)',
+  access: 'administer',
+  body: organizationFields.extend({ closedThrough: field.day('Closing date').nullable() }).partial(),
+  reply: organizationRecord,
+});
+
+export const blockedRequests = endpoint({
+  method: 'GET',
+  path: '/organizations/:id/blocked-requests',
+  summary: 'List the pending requests that could not be approved with the books closed through a day',
+  access: 'administer',
+  query: z.strictObject({ closedThrough: field.day('Closing date') }),
+  reply: z.object({
+    items: z.array(
+      z.object({
+        kind: z.enum(['transfer', 'disposal']),
+        id: z.string(),
+        assetId: z.string(),
+        assetTag: z.string(),
+        assetName: z.string(),
+        date: z.string().describe('The day on which it would change the figures.'),
+      }),
+    ),
+  }),
+});

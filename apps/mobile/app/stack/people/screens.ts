@@ -2,6 +2,7 @@ import type { ScreenTable } from '@/app/navigation';
 import { ActivityScreen } from './ActivityScreen';
 import { CreateOrganizationScreen } from './CreateOrganizationScreen';
 import { MembersScreen } from './MembersScreen';
+import { OrganizationSettingsScreen } from './OrganizationSettingsScreen';
 import { PasskeysScreen } from './PasskeysScreen';
 
 export type PeopleParams = {
@@ -19,6 +20,12 @@ export const peopleScreens: ScreenTable<PeopleParams> = {
     path: 'organizations/new',
   },
   Members: { component: MembersScreen, title: 'Members', path: 'members', permission: 'administer' },
+  OrganizationSettings: {
+    component: OrganizationSettingsScreen,
+    title: 'Settings',
+    path: 'settings',
+    permission: 'administer',
+  },
   Passkeys: { component: PasskeysScreen, title: 'Passkeys', path: 'passkeys' },
   Activity: {
     component: ActivityScreen,

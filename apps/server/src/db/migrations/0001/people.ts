@@ -7,6 +7,21 @@ export async function createPeopleTables(ddl: Ddl) {
     "userId" KEY not null references users (id),
     "createdAt" KEY not null,
     "expiresAt" KEY not null)`);
+  await ddl(`create index "sessionsByUser" on sessions ("userId")`);
+  await ddl(`create table passkeys (
+    id KEY primary key,
+    "userId" KEY not null references users (id),
+    "credentialId" KEY not null unique,
+    "publicKey" text not null,
+    counter bigint not null,
+    name text not null,
+    "createdAt" KEY not null,
+    "lastUsedAt" KEY)`);
+  await ddl(`create index "passkeysByUser" on passkeys ("userId")`);
+  await ddl(`create table "passkeyChallenges" (
+    "challengeHash" KEY primary key,
+    "userId" KEY references users (id),
+    "expiresAt" KEY not null)`);
   await ddl(`create table "signInCodes" (
     id KEY primary key,
     email KEY not null,
