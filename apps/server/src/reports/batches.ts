@@ -1,3 +1,4 @@
+import { sql } from 'kysely';
 import { pacer } from '../register/memory/slices';
 
 export const BATCH = 1_000;
@@ -5,7 +6,7 @@ export const BATCH = 1_000;
 /** Reads a query of any length in flat memory. `fetch` returns up to `BATCH` rows that follow `last`. */
 export async function* inBatches<T>(fetch: (last: T | undefined) => Promise<T[]>): AsyncGenerator<T[]> {
   const pause = pacer();
-  for (let last: T | undefined; ;) {
+  for (let last: T | undefined; ; ) {
     const batch = await fetch(last);
     yield batch;
     if (batch.length < BATCH) return;
@@ -13,3 +14,11 @@ export async function* inBatches<T>(fetch: (last: T | undefined) => Promise<T[]>
     await pause();
   }
 }
+
+export async function* mapBatches<T, U>(batches: AsyncIterable<T[]>, change: (batch: T[]) => U[] | Promise<U[]>) {
+  for await (const batch of batches) yield change(batch);
+}
+
+/** For paging in order of a date and the id: the rows after this pair. With no id, from the date on. */
+export const pastPair = (dateColumn: string, date: string, id = '') =>
+  sql<boolean>`(${sql.ref(dateColumn)}, id) > (${date}, ${id})`;

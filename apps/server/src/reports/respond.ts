@@ -23,13 +23,14 @@ export const scopeLines = ({ locationId, departmentId, categoryId }: ReportScope
 /** One page of a report, or all of it for print, with the totals of the whole. */
 export async function tableOf<T>(
   { org, books, services }: Scope,
-  heading: Pick<ReportTable, 'title' | 'period' | 'scope'>,
+  asked: Pick<ReportTable, 'title' | 'period' | 'scope'>,
   report: Report<T>,
   { cursor, limit, rows }: Paging,
 ): Promise<ReportTable> {
   const print = rows === 'print';
   const offset = print ? 0 : (decodeCursor(cursor, z.int().nonnegative()) ?? 0);
   const body = await tabulate(report, books.currency, { offset, limit: print ? LIMITS.pdfRows : limit });
+  const heading = { ...asked, ...report.heading };
   const more = offset + body.rows.length < body.rowCount;
   return {
     ...heading,

@@ -10,7 +10,7 @@ import { isScoped, scopeTest } from '../register/selection';
 import type { Scope } from '../scope';
 import { firstPurchaseDate, ledgerBalances } from './ledger-balances';
 import { scannedBalances } from './scanned-balances';
-import { workIndicators } from './work-indicators';
+import { scopedWork, wholeWork, workIndicators } from './work-indicators';
 
 const PROJECTED_MONTHS = 12;
 
@@ -49,7 +49,8 @@ export async function summary(
     ...monthsOf({ from: addDays(asOf, 1), to: monthEnd(addMonths(asOf, PROJECTED_MONTHS)) }),
   ];
   const earlier = yearBefore(asOf);
-  const workOn = (day: Day) => workIndicators(caller, day, register && scopeTest(register, scope, day));
+  const workOn = async (day: Day) =>
+    workIndicators(await (register ? scopedWork(caller, day, scopeTest(register, scope, day)) : wholeWork(caller, day)), currency);
   const [balances, [earlierBalance], work, earlierWork] = await Promise.all([
     balancesOver(periods),
     balancesOver([{ from: earlier, to: earlier }]),

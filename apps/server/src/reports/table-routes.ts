@@ -8,6 +8,11 @@ import type { Scope } from '../scope';
 import { scopeLines, sendCsv, tableOf } from './respond';
 import { additionsReport } from './tables/additions';
 import { depreciationReport } from './tables/depreciation';
+import { assetSheet } from './tables/asset-sheet';
+import { disposalsReport } from './tables/disposals';
+import { foundRateReport } from './tables/found-rate';
+import { maintenanceCostReport, overdueTasksReport } from './tables/tasks';
+import { transfersReport } from './tables/transfers';
 import { registerReport } from './tables/register';
 import { type RecordsRequest, recordsRequest, registerRequest, type ReportRequest } from './tables/request';
 import { rollForwardReport } from './tables/roll-forward';
@@ -32,7 +37,8 @@ export async function inSnapshot(caller: Scope, reply: FastifyReply): Promise<Sc
 export const fromRecords: Open<RecordsRequest> = async (caller, query, reply) =>
   recordsRequest(await inSnapshot(caller, reply), query);
 
-function routesOf<Request extends ReportRequest, Item>(
+/** The table and the CSV of one kind of report. */
+export function routesOf<Request extends ReportRequest, Item>(
   kind: ReportKind,
   open: Open<Request>,
   make: (request: Request, query: ReportQuery) => Report<Item> | Promise<Report<Item>>,
@@ -61,4 +67,10 @@ export const tableRoutes = [
   routesOf('roll-forward', registerRequest, rollForwardReport),
   routesOf('depreciation', registerRequest, depreciationReport),
   routesOf('additions', registerRequest, additionsReport),
+  routesOf('disposals', fromRecords, disposalsReport),
+  routesOf('transfers', fromRecords, transfersReport),
+  routesOf('asset-sheet', fromRecords, assetSheet),
+  routesOf('overdue-tasks', fromRecords, overdueTasksReport),
+  routesOf('maintenance-cost', fromRecords, maintenanceCostReport),
+  routesOf('found-rate', fromRecords, foundRateReport),
 ].flat();

@@ -1,72 +1,82 @@
-import type { Day } from '@fam/domain/day';
+import { addDays, type Day, LATEST_DAY } from '@fam/domain/day';
 import type { Period } from '@fam/domain/reports/periods';
-import { sql } from 'kysely';
+import type { Tables } from '../db/database';
 import type { Scope } from '../scope';
-import { BATCH, inBatches } from './batches';
+import { BATCH, inBatches, mapBatches, pastPair } from './batches';
 
-// The tasks and audits behind three of the indicators. A scoped indicator adds up the same rows that its report lists.
+// The tasks and audits behind three of the indicators.
 
 type Source = Pick<Scope, 'db' | 'org'>;
 
-/** Whether an asset lies in the scope; null for the whole organization. */
-export type AssetTest = ((assetId: string) => boolean) | null;
+const TASK_COLUMNS = ['id', 'assetId', 'kind', 'title', 'dueDate', 'endedOn', 'status', 'cost'] as const;
 
-export const within = <T extends { assetId: string | null }>(inScope: AssetTest, rows: T[]) =>
-  inScope ? rows.filter(({ assetId }) => assetId !== null && inScope(assetId)) : rows;
+export type TaskLine = Pick<Tables['tasks'], (typeof TASK_COLUMNS)[number]>;
 
 const tasks = ({ db, org }: Source) =>
-  db
-    .selectFrom('tasks')
-    .select(['id', 'assetId', 'kind', 'title', 'dueDate', 'endedOn', 'status', 'cost'])
-    .where('orgId', '=', org.id)
-    .limit(BATCH);
+  db.selectFrom('tasks').select(TASK_COLUMNS).where('orgId', '=', org.id).limit(BATCH);
 
-export type TaskLine = Awaited<ReturnType<ReturnType<typeof tasks>['execute']>>[number];
-
-const endedAfter = (source: Source, day: Day, through?: Day) =>
+/** Completed or cancelled in a period. */
+export const endedTasks = (source: Source, { from, to }: Period) =>
   inBatches<TaskLine>((last) =>
     tasks(source)
-      .$if(!last, (query) => query.where('endedOn', '>', day))
-      .$if(!!last, (query) => query.where(sql<boolean>`("endedOn", id) > (${last?.endedOn}, ${last?.id})`))
-      .$if(!!through, (query) => query.where('endedOn', '<=', through!))
+      .where(pastPair('endedOn', last?.endedOn ?? from, last?.id))
+      .where('endedOn', '<=', to)
       .orderBy('endedOn')
       .orderBy('id')
       .execute(),
   );
 
-/** Due before the day, and neither completed nor cancelled by it: those still open, then those that ended since. */
-export async function* overdueTasks(source: Source, day: Day, inScope: AssetTest) {
-  const open = inBatches<TaskLine>((last) =>
+export const openTasksDueBefore = (source: Source, day: Day) =>
+  inBatches<TaskLine>((last) =>
     tasks(source)
       .where('status', '=', 'open')
+      .where(pastPair('dueDate', last?.dueDate ?? '', last?.id))
       .where('dueDate', '<', day)
-      .where(sql<boolean>`("dueDate", id) > (${last?.dueDate ?? ''}, ${last?.id ?? ''})`)
       .orderBy('dueDate')
       .orderBy('id')
       .execute(),
   );
-  for await (const batch of open) yield within(inScope, batch);
-  for await (const batch of endedAfter(source, day))
-    yield within(
-      inScope,
-      batch.filter(({ dueDate }) => dueDate !== null && dueDate < day),
-    );
+
+/** Due before the day, and neither completed nor cancelled by it: those still open, then those that ended since. */
+export async function* overdueTasks(source: Source, day: Day) {
+  yield* openTasksDueBefore(source, day);
+  yield* mapBatches(endedTasks(source, { from: addDays(day, 1), to: LATEST_DAY }), (batch) =>
+    batch.filter(({ dueDate }) => dueDate < day),
+  );
 }
 
-export async function* completedTasks(source: Source, after: Day, through: Day, inScope: AssetTest) {
-  for await (const batch of endedAfter(source, after, through))
-    yield within(
-      inScope,
-      batch.filter(({ status }) => status === 'done'),
-    );
-}
+export const completedTasks = (source: Source, period: Period) =>
+  mapBatches(endedTasks(source, period), (batch) => batch.filter(({ status }) => status === 'done'));
 
-export async function closedAudits({ db, org }: Source, { from, to }: Period) {
-  return db
+export const closedAudits = ({ db, org }: Source, { from, to }: Period) =>
+  db
     .selectFrom('audits')
     .select(['id', 'name', 'closedOn', 'found', 'missing'])
     .where('orgId', '=', org.id)
     .where('closedOn', '>=', from)
     .where('closedOn', '<=', to)
+    .orderBy('closedAt')
     .execute();
+
+export type ClosedAudit = Awaited<ReturnType<typeof closedAudits>>[number];
+
+export interface CountedAsset {
+  id: string;
+  assetId: string;
+  result: 'found' | 'missing';
 }
+
+/** The lines of a closed audit that count towards the found-rate. */
+export const countedAssets = ({ db }: Source, auditId: string) =>
+  inBatches<CountedAsset>((last) =>
+    db
+      .selectFrom('auditLines')
+      .select(['id', 'assetId', 'result'])
+      .where('auditId', '=', auditId)
+      .where('result', 'in', ['found', 'missing'])
+      .where('id', '>', last?.id ?? '')
+      .orderBy('id')
+      .limit(BATCH)
+      .$castTo<CountedAsset>()
+      .execute(),
+  );

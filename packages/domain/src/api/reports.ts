@@ -120,9 +120,11 @@ const assetFields = {
   by: field.oneOf('Schedule', ['year', 'month']).optional().describe('Default: by fiscal year.'),
 };
 
-const FIELDS_TAKEN = { asOf: asOfFields, period: periodFields, asset: assetFields };
+const auditFields = { auditId: field.id('Audit').optional().describe('Required.') };
 
-type AnyReportFields = typeof asOfFields & typeof periodFields & typeof assetFields;
+const FIELDS_TAKEN = { asOf: asOfFields, period: periodFields, asset: assetFields, audit: auditFields };
+
+type AnyReportFields = typeof asOfFields & typeof periodFields & typeof assetFields & typeof auditFields;
 
 /** Typed as one query for all kinds, so that one screen serves them; each route accepts only its own fields. */
 function endpointsOf(kind: ReportKind) {

@@ -9,6 +9,7 @@ export const REPORT_KINDS = [
   'overdue-tasks',
   'maintenance-cost',
   'found-rate',
+  'audit',
 ] as const;
 
 export type ReportKind = (typeof REPORT_KINDS)[number];
@@ -16,9 +17,9 @@ export type ReportKind = (typeof REPORT_KINDS)[number];
 export interface ReportDefinition {
   title: string;
   description: string;
-  /** An as-of date and a scope, a period and a scope, or one asset. */
-  takes: 'asOf' | 'period' | 'asset';
-  /** In the list of reports; the others open from an indicator or an asset. */
+  /** An as-of date and a scope, a period and a scope, one asset or one audit. */
+  takes: 'asOf' | 'period' | 'asset' | 'audit';
+  /** In the list of reports; the others open from an indicator or a record. */
   listed: boolean;
 }
 
@@ -73,9 +74,15 @@ export const REPORTS: Record<ReportKind, ReportDefinition> = {
     listed: false,
   },
   'found-rate': {
-    title: 'Audit found-rate',
-    description: 'Audits closed in the 12 months to a date',
+    title: 'Audits',
+    description: 'Audits closed in the 12 months to a date, each with its report',
     takes: 'asOf',
+    listed: true,
+  },
+  audit: {
+    title: 'Audit report',
+    description: 'What one audit found and missed',
+    takes: 'audit',
     listed: false,
   },
 };

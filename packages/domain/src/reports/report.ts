@@ -23,6 +23,8 @@ export interface Report<T> {
   batches: AsyncIterable<Iterable<T>> | Iterable<Iterable<T>>;
   headline(totals: Totals<T>): RawFigure[];
   facts?: RawFigure[];
+  /** Where the period or the scope is not the one asked for, as for a report on one record. */
+  heading?: Partial<Pick<ReportTable, 'period' | 'scope'>>;
   /** The items of a group must be adjacent. */
   groups?: { keyOf(item: T): string; labelOf(key: string): string };
   linkOf?(item: T): Row['link'];
@@ -97,7 +99,7 @@ export async function tabulate<T>(
   return {
     headline: report.headline({ rowCount, sumOf }).map(figureOf),
     facts: (report.facts ?? []).map(figureOf),
-    columns: columns.map(({ label, type, role, summed }) => ({ label, type, role, summed })),
+    columns: columns.map(({ value: _, ...column }) => column),
     rows,
     rowCount,
     subtotals: grouping
@@ -122,7 +124,7 @@ export async function* csvOf<T>(report: Pick<Report<T>, 'columns' | 'batches'>, 
     );
 }
 
-type Traits = Pick<Column, 'role' | 'summed'>;
+type Traits = Pick<Column, 'role' | 'section' | 'summed'>;
 
 /** Column makers for one kind of item. Money is summed unless it says otherwise. */
 export function columnsFor<T>() {

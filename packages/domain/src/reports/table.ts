@@ -16,6 +16,7 @@ const column = z.object({
     .enum(['title', 'subtitle', 'figure', 'csv'])
     .optional()
     .describe('A narrow screen leads with title, subtitle and figure. A csv column is in the CSV alone.'),
+  section: z.string().optional().describe('Neighbours with one section stay together when a table is split.'),
   summed: z.boolean().optional().describe('Subtotals and the total add it up.'),
 });
 

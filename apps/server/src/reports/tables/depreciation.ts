@@ -39,9 +39,8 @@ export async function depreciationReport({
       date('From', ({ month }) => month.from, { role: 'csv' }),
       date('To', ({ month }) => month.to, { role: 'csv' }),
       text('Category', (line) => line.category, { role: 'title' }),
-      charge,
       adjustments,
-      money('Closing book value', ({ balance }) => balance.closingBookValue, { summed: false }),
+      charge,
     ],
     groups: { keyOf: ({ month }) => month.to, labelOf: (end) => formatDay(end, 'MMMM YYYY') },
     headline: (totals) => [

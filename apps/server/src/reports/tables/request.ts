@@ -7,7 +7,6 @@ import { loadNames, type Names } from '../../register/names';
 import { openRegister } from '../../register/open-register';
 import { isScoped, type Register, scopeTest } from '../../register/selection';
 import type { Scope } from '../../scope';
-import type { AssetTest } from '../work-records';
 
 /** What a report is made from. A report on one date has that date as `period.to`. */
 export interface ReportRequest {
@@ -24,7 +23,8 @@ export interface RegisterRequest extends ReportRequest {
 /** For a report on other records, which come from one snapshot of the database. */
 export interface RecordsRequest extends ReportRequest {
   caller: Scope;
-  inScope: AssetTest;
+  /** Keeps the rows whose asset lies in the scope on the period's last day. */
+  within<T extends { assetId: string }>(rows: T[]): T[];
 }
 
 function covered({ org, books }: Scope, query: ReportQuery): Pick<ReportRequest, 'scope' | 'period'> {
@@ -45,5 +45,6 @@ export async function registerRequest(caller: Scope, query: ReportQuery): Promis
 export async function recordsRequest(caller: Scope, query: ReportQuery): Promise<RecordsRequest> {
   const { scope, period } = covered(caller, query);
   const inScope = isScoped(scope) ? scopeTest(await openRegister(caller, scope), scope, period.to) : null;
-  return { scope, period, caller, inScope, names: await loadNames(caller) };
+  const within: RecordsRequest['within'] = (rows) => (inScope ? rows.filter(({ assetId }) => inScope(assetId)) : rows);
+  return { scope, period, caller, within, names: await loadNames(caller) };
 }

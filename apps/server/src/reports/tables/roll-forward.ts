@@ -23,12 +23,15 @@ export async function rollForwardLines({ register, names, scope, period }: Regis
     .filter(({ balance }) => Object.values(balance).some(Boolean));
 }
 
+const sectionOf = (position: number) => (position < 4 ? 'Cost' : position < 9 ? 'Depreciation' : 'Book value');
+
 const HEADLINE: BalanceAmount[] = ['closingBookValue', 'openingBookValue', 'additions', 'charge'];
 
 export async function rollForwardReport(request: RegisterRequest): Promise<Report<Line>> {
   const { text, money } = columnsFor<Line>();
-  const amounts = BALANCE_AMOUNTS.map((amount) =>
+  const amounts = BALANCE_AMOUNTS.map((amount, position) =>
     money(BALANCE_LABELS[amount], (line) => line.balance[amount], {
+      section: sectionOf(position),
       role: amount === 'closingBookValue' ? 'figure' : undefined,
     }),
   );

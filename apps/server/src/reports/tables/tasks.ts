@@ -1,0 +1,44 @@
+import { daysBetween } from '@fam/domain/day';
+import { twelveMonthsEnding } from '@fam/domain/reports/periods';
+import { columnsFor, countFigure, type Report, totalFigure } from '@fam/domain/reports/report';
+import { completedTasks, overdueTasks, type TaskLine } from '../work-records';
+import { identityColumns, linkToAsset, type WithAsset, withAssets } from './record-lines';
+import type { RecordsRequest } from './request';
+
+type Line = WithAsset<TaskLine>;
+
+const { text, date, count, money } = columnsFor<Line>();
+
+const taskColumns = (request: RecordsRequest) => [
+  ...identityColumns(request),
+  text('Task', (line) => line.title),
+  text('Kind', (line) => (line.kind === 'service' ? 'Service' : 'Maintenance')),
+];
+
+// Lines open their asset rather than their task, which not every reader of reports may see.
+
+export function overdueTasksReport(request: RecordsRequest): Report<Line> {
+  const { caller, period } = request;
+  return {
+    batches: withAssets(request, overdueTasks(caller, period.to)),
+    linkOf: linkToAsset,
+    columns: [
+      ...taskColumns(request),
+      date('Due date', (line) => line.dueDate, { role: 'figure' }),
+      count('Days overdue', (line) => daysBetween(line.dueDate, period.to)),
+    ],
+    headline: ({ rowCount }) => [countFigure('Overdue tasks', rowCount)],
+  };
+}
+
+export function maintenanceCostReport(request: RecordsRequest): Report<Line> {
+  const period = twelveMonthsEnding(request.period.to);
+  const cost = money('Cost', (line) => line.cost ?? 0, { role: 'figure' });
+  return {
+    heading: { period },
+    batches: withAssets(request, completedTasks(request.caller, period)),
+    linkOf: linkToAsset,
+    columns: [...taskColumns(request), date('Completed', (line) => line.endedOn), cost],
+    headline: (totals) => [totalFigure(totals, cost, 'Maintenance cost'), countFigure('Tasks completed', totals.rowCount)],
+  };
+}
