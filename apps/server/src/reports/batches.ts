@@ -6,7 +6,7 @@ export const BATCH = 1_000;
 /** Reads a query of any length in flat memory. `fetch` returns up to `BATCH` rows that follow `last`. */
 export async function* inBatches<T>(fetch: (last: T | undefined) => Promise<T[]>): AsyncGenerator<T[]> {
   const pause = pacer();
-  for (let last: T | undefined; ; ) {
+  for (let last: T | undefined; ;) {
     const batch = await fetch(last);
     yield batch;
     if (batch.length < BATCH) return;
@@ -15,10 +15,13 @@ export async function* inBatches<T>(fetch: (last: T | undefined) => Promise<T[]>
   }
 }
 
-export async function* mapBatches<T, U>(batches: AsyncIterable<T[]>, change: (batch: T[]) => U[] | Promise<U[]>) {
+export async function* mapBatches<T, U>(
+  batches: AsyncIterable<T[]>,
+  change: (batch: T[]) => U[] | Promise<U[]>,
+) {
   for await (const batch of batches) yield change(batch);
 }
 
-/** For paging in order of a date and the id: the rows after this pair. With no id, from the date on. */
-export const pastPair = (dateColumn: string, date: string, id = '') =>
-  sql<boolean>`(${sql.ref(dateColumn)}, id) > (${date}, ${id})`;
+/** For paging in order of a column and the id: the rows after this pair. With no id, from the value on. */
+export const pastPair = (column: string, value: string, id = '') =>
+  sql<boolean>`(${sql.ref(column)}, id) > (${value}, ${id})`;

@@ -24,7 +24,11 @@ export async function wholeWork(caller: Scope, day: Day): Promise<WorkTotals> {
   return { ...tasks, found: total('found'), missing: total('missing') };
 }
 
-export async function scopedWork(caller: Scope, day: Day, inScope: (assetId: string) => boolean): Promise<WorkTotals> {
+export async function scopedWork(
+  caller: Scope,
+  day: Day,
+  inScope: (assetId: string) => boolean,
+): Promise<WorkTotals> {
   const period = twelveMonthsEnding(day);
   const counts = { overdue: 0, found: 0, missing: 0 };
   const cost = new Sum();

@@ -62,6 +62,7 @@ export type ClosedAudit = Awaited<ReturnType<typeof closedAudits>>[number];
 
 export interface CountedAsset {
   id: string;
+  sortKey: string;
   assetId: string;
   result: 'found' | 'missing';
 }
@@ -71,10 +72,11 @@ export const countedAssets = ({ db }: Source, auditId: string) =>
   inBatches<CountedAsset>((last) =>
     db
       .selectFrom('auditLines')
-      .select(['id', 'assetId', 'result'])
+      .select(['id', 'sortKey', 'assetId', 'result'])
       .where('auditId', '=', auditId)
       .where('result', 'in', ['found', 'missing'])
-      .where('id', '>', last?.id ?? '')
+      .where(pastPair('sortKey', last?.sortKey ?? '', last?.id))
+      .orderBy('sortKey')
       .orderBy('id')
       .limit(BATCH)
       .$castTo<CountedAsset>()

@@ -6,14 +6,21 @@ import { Refusal } from '@fam/domain/refusal';
 import { columnsFor, type RawFigure, type Report, type Value } from '@fam/domain/reports/report';
 import type { CellType } from '@fam/domain/reports/table';
 import { counted } from '@fam/domain/text';
-import { fiscalYearLabel, fiscalYearSchedule, monthlySchedule, type SchedulePeriod } from '@fam/domain/value/schedule';
+import {
+  fiscalYearLabel,
+  fiscalYearSchedule,
+  monthlySchedule,
+  type SchedulePeriod,
+} from '@fam/domain/value/schedule';
 import { standingOn } from '@fam/domain/value/standing';
 import { loadAsset } from '../../assets/load';
 import type { Names } from '../../register/names';
 import type { RecordsRequest } from './request';
 
 const figures = (...entries: [label: string, type: CellType, value: Value][]): RawFigure[] =>
-  entries.map(([label, type, value]) => ({ label, type, value })).filter(({ value }) => value !== null && value !== '');
+  entries
+    .map(([label, type, value]) => ({ label, type, value }))
+    .filter(({ value }) => value !== null && value !== '');
 
 function particulars(asset: Asset, names: Names): RawFigure[] {
   const reading = asset.lastUsageReading && `${groupDigits(asset.lastUsageReading)} ${asset.usageUnit}`;
@@ -73,7 +80,9 @@ export async function assetSheet(
       ...revisionFacts(asset, currency),
       ...figures(['Notes', 'text', asset.notes]),
     ],
-    batches: [by === 'year' ? fiscalYearSchedule(terms, caller.org.fiscalStartMonth) : monthlySchedule(terms)],
+    batches: [
+      by === 'year' ? fiscalYearSchedule(terms, caller.org.fiscalStartMonth) : monthlySchedule(terms),
+    ],
     columns: [
       by === 'year'
         ? text('Fiscal year', fiscalYearLabel, { role: 'title' })

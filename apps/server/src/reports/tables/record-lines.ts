@@ -7,7 +7,15 @@ import type { RecordsRequest } from './request';
 
 // What the reports on disposals, transfers and tasks share: each line is a record with its asset.
 
-const ASSET_COLUMNS = ['id', 'tag', 'name', 'categoryId', 'locationId', 'departmentId', ...TERM_COLUMNS] as const;
+const ASSET_COLUMNS = [
+  'id',
+  'tag',
+  'name',
+  'categoryId',
+  'locationId',
+  'departmentId',
+  ...TERM_COLUMNS,
+] as const;
 
 type AssetFacts = Pick<AssetRow, (typeof ASSET_COLUMNS)[number]>;
 
@@ -23,7 +31,13 @@ export function withAssets<T extends { assetId: string }>(
     const assets = await db
       .selectFrom('assets')
       .select(ASSET_COLUMNS)
-      .where(among(db, 'id', records.map(({ assetId }) => assetId)))
+      .where(
+        among(
+          db,
+          'id',
+          records.map(({ assetId }) => assetId),
+        ),
+      )
       .execute();
     const byId = new Map(assets.map((asset) => [asset.id, asset]));
     return records.map((record) => Object.assign(record, { asset: byId.get(record.assetId)! }));

@@ -45,6 +45,7 @@ export async function registerRequest(caller: Scope, query: ReportQuery): Promis
 export async function recordsRequest(caller: Scope, query: ReportQuery): Promise<RecordsRequest> {
   const { scope, period } = covered(caller, query);
   const inScope = isScoped(scope) ? scopeTest(await openRegister(caller, scope), scope, period.to) : null;
-  const within: RecordsRequest['within'] = (rows) => (inScope ? rows.filter(({ assetId }) => inScope(assetId)) : rows);
+  const within: RecordsRequest['within'] = (rows) =>
+    inScope ? rows.filter(({ assetId }) => inScope(assetId)) : rows;
   return { scope, period, caller, within, names: await loadNames(caller) };
 }

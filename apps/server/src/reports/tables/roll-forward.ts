@@ -23,7 +23,8 @@ export async function rollForwardLines({ register, names, scope, period }: Regis
     .filter(({ balance }) => Object.values(balance).some(Boolean));
 }
 
-const sectionOf = (position: number) => (position < 4 ? 'Cost' : position < 9 ? 'Depreciation' : 'Book value');
+const sectionOf = (position: number) =>
+  position < 4 ? 'Cost' : position < 9 ? 'Depreciation' : 'Book value';
 
 const HEADLINE: BalanceAmount[] = ['closingBookValue', 'openingBookValue', 'additions', 'charge'];
 

@@ -39,6 +39,9 @@ export function maintenanceCostReport(request: RecordsRequest): Report<Line> {
     batches: withAssets(request, completedTasks(request.caller, period)),
     linkOf: linkToAsset,
     columns: [...taskColumns(request), date('Completed', (line) => line.endedOn), cost],
-    headline: (totals) => [totalFigure(totals, cost, 'Maintenance cost'), countFigure('Tasks completed', totals.rowCount)],
+    headline: (totals) => [
+      totalFigure(totals, cost, 'Maintenance cost'),
+      countFigure('Tasks completed', totals.rowCount),
+    ],
   };
 }

@@ -37,7 +37,11 @@ export async function transfersReport(request: RecordsRequest): Promise<Report<L
       text('Reason', (line) => line.reason),
       // An asset can move twice, so its cost and value make no total.
       money('Cost', ({ asset }) => asset.cost, { role: 'csv', summed: false }),
-      money('Book value', ({ asset, movedOn }) => bookValueOn(termsOfRow(asset, caller.books.currency), movedOn!), { role: 'csv', summed: false }),
+      money(
+        'Book value',
+        ({ asset, movedOn }) => bookValueOn(termsOfRow(asset, caller.books.currency), movedOn!),
+        { role: 'csv', summed: false },
+      ),
       ...(await approvalColumns(request)),
     ],
     headline: ({ rowCount }) => [countFigure('Transfers', rowCount)],
