@@ -1,11 +1,15 @@
 #!/usr/bin/env node
-import { Command } from 'commander';
+import { Command, Option } from 'commander';
 import manifest from '../../../../package.json' with { type: 'json' };
+import type { CheckImportOptions } from './check-import';
+
+const repeated = (value: string, earlier: string[] = []) => [...earlier, value];
 
 // Each command loads only its own code, so that the short ones start quickly.
 const program = new Command('fixed-assets')
   .description('A fixed-asset register. Settings come from the environment; docs/server.md lists them.')
-  .version(manifest.version);
+  .version(manifest.version)
+  .showSuggestionAfterError(false);
 
 program
   .command('serve')
@@ -33,6 +37,20 @@ program
   .command('verify')
   .description("check the database's integrity, and recompute the ledger from the assets")
   .action(async () => (await import('./data-commands')).verify());
+
+program
+  .command('check-import')
+  .description("read a CSV file as the app's import does, and print its rows and errors as JSON")
+  .argument('<file>', 'the CSV file')
+  .option('--map <field=Column>', 'read a field from a column; repeatable', repeated)
+  .option('--default <field=value>', 'give a field one value for the whole file; repeatable', repeated)
+  .addOption(new Option('--date-order <order>', 'day or month first').choices(['dmy', 'mdy']))
+  .addOption(new Option('--decimal <mark>', 'the decimal mark').choices(['point', 'comma']))
+  .option('--encoding <name>', 'such as windows-1252; UTF-8 by default')
+  .option('--currency <code>', 'an ISO 4217 code', 'USD')
+  .action(async (file: string, options: CheckImportOptions) =>
+    (await import('./check-import')).checkImport(file, options),
+  );
 
 try {
   await program.parseAsync();
