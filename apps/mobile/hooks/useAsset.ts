@@ -4,7 +4,7 @@ import { valuedOn } from '@fam/domain/assets/changes';
 import { useNavigation } from '@react-navigation/native';
 import { useCallback, useMemo } from 'react';
 import { useOrganization } from '@/context/organization';
-import { type Read, useRead } from './useRead';
+import { useRead } from './useRead';
 
 /** The row that was last tapped. Its record draws from this until the read answers. */
 let tapped: Asset | undefined;
@@ -21,10 +21,10 @@ export function useOpenAsset() {
 }
 
 /** One asset, valued on the device for the organization's today, so that the value moves on at midnight. */
-export function useAsset(id: string): Read<Asset> {
+export function useAsset(id: string) {
   const { today, currency } = useOrganization().books;
   const read = useRead(getAsset, { params: { id } });
   const held = read.data ?? (read.isLoading && tapped?.id === id ? tapped : undefined);
   const data = useMemo(() => held && valuedOn(held, today, currency), [held, today, currency]);
-  return { ...read, data };
+  return { data, error: read.error, refetch: read.refetch };
 }

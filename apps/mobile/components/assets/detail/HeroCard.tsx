@@ -64,7 +64,7 @@ export function HeroCard({ asset, terms, actions }: HeroCardProps) {
           testID="asset-place"
           icon="location-outline"
           title={nameOf('location', asset.locationId)}
-          description={nameOf('department', asset.departmentId)}
+          description={`Department: ${nameOf('department', asset.departmentId)}`}
           onPress={actions.transfer}
         />
         <ListRow

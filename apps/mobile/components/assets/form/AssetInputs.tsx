@@ -111,7 +111,7 @@ export function AssetInputs({ form, assetId, asset, preview }: AssetInputsProps)
         form={form}
         names={['supplier', 'invoiceRef', 'custodian', 'warrantyEnd', 'inServiceDate']}
         title="More details"
-        description="Supplier, invoice, custodian, warranty, in-service date"
+        description="Supplier, warranty, in-service date and more"
       >
         <Grid columns={1} wideColumns={2} gap={16}>
           <TextField control={control} name="supplier" label="Supplier" />

@@ -17,19 +17,23 @@ import { AssetInputs } from './AssetInputs';
 import { CorrectionPreview } from './previews';
 import { blankSalvageIsZero, fieldsOf, type FormValues } from './values';
 
+const isEmpty = (changes: Partial<AssetFields>) => Object.keys(changes).length === 0;
+
 export function EditAssetForm({ asset: latest, onDone }: { asset: Asset; onDone: () => void }) {
   const { books } = useOrganization();
   // An edit is made against the copy that the user saw. A later one with the same fields serves as well.
-  const [seen] = useState(latest);
-  const isEmpty = (changes: Partial<AssetFields>) => Object.keys(changes).length === 0;
+  const [seen, setSeen] = useState(latest);
   const asset = isEmpty(changedFields(seen, fieldsOf(latest), books.currency)) ? latest : seen;
 
   const form = useForm<FormValues, unknown, NewAsset>({
     resolver: blankSalvageIsZero(
       zodResolver(withRules(newAsset, (input) => editProblems(asset, fieldsOf(input), books))),
     ),
-    defaultValues: fieldsOf(seen),
+    values: fieldsOf(seen),
   });
+  // Until something is typed, the form follows the record.
+  const { isDirty } = form.formState;
+  if (asset !== latest && !isDirty) setSeen(latest);
 
   const save = async (input: NewAsset) => {
     const changes = changedFields(asset, fieldsOf(input), books.currency);

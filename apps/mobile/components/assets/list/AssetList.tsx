@@ -9,7 +9,6 @@ import { EmptyState } from '@/components/kit/EmptyState';
 import { IconButton } from '@/components/kit/IconButton';
 import { PagedList } from '@/components/kit/PagedList';
 import { SearchField } from '@/components/kit/SearchField';
-import { useWide } from '@/components/kit/useWide';
 import { SavedAt } from '@/components/sync/SavedAt';
 import { useOrganization } from '@/context/organization';
 import { useOpenAsset } from '@/hooks/useAsset';
@@ -19,6 +18,7 @@ import { useReferences } from '@/hooks/useReferences';
 import { useSettled } from '@/hooks/useSettled';
 import { AssetRow } from './AssetRow';
 import { ColumnHeads } from './ColumnHeads';
+import { useRowLayout } from './columns';
 import { EmptyRegister } from './EmptyRegister';
 import { FilterChips } from './FilterChips';
 import { withField } from './filters';
@@ -33,7 +33,8 @@ export function AssetList({ title, selection }: { title: string; selection?: Ass
   const references = useReferences();
   const labels = usePrintLabels();
   const open = useOpenAsset();
-  const wide = useWide();
+  const layout = useRowLayout();
+  const wide = layout !== 'cards';
 
   const [search, setSearch] = useState('');
   const [filter, setFilter] = useState<AssetFilter>({});
@@ -45,9 +46,9 @@ export function AssetList({ title, selection }: { title: string; selection?: Ass
   const asOf = selection?.asOf;
   const renderItem = useCallback(
     (asset: Asset) => (
-      <AssetRow asset={asset} references={references} wide={wide} historic={!!asOf} onPress={open} />
+      <AssetRow asset={asset} references={references} layout={layout} historic={!!asOf} onPress={open} />
     ),
-    [references, wide, asOf, open],
+    [references, layout, asOf, open],
   );
 
   const filtered = Object.keys(filter).length > 0;
@@ -81,7 +82,7 @@ export function AssetList({ title, selection }: { title: string; selection?: Ass
             )}
             {!selection && (
               <IconButton
-                icon="scan-outline"
+                icon="barcode-outline"
                 label="Scan a tag"
                 onPress={() => navigation.navigate('ScanTag')}
               />
@@ -114,7 +115,7 @@ export function AssetList({ title, selection }: { title: string; selection?: Ass
                 <FilterChips {...controls} sort={sort} onSort={setSort} />
               </View>
               <SavedAt at={list.savedAt} />
-              {wide && items.length > 0 && <ColumnHeads sort={sort} onSort={setSort} />}
+              {wide && items.length > 0 && <ColumnHeads layout={layout} sort={sort} onSort={setSort} />}
             </>
           )
         }

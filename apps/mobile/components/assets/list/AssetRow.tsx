@@ -4,30 +4,25 @@ import { formatDay } from '@fam/domain/day';
 import { PATH_SEPARATOR } from '@fam/domain/references/location-tree';
 import { memo } from 'react';
 import { View } from 'react-native';
+import { AssetPicture } from '@/components/attachments/AssetPicture';
 import { Card } from '@/components/kit/Card';
 import { Text } from '@/components/kit/Text';
 import { useOrganization } from '@/context/organization';
 import type { ReferenceIndex } from '@/hooks/useReferences';
 import { ConditionBadge, StatusBadges } from '../badges';
-import { CELLS } from './columns';
+import { CELLS, type RowLayout } from './columns';
 
 interface AssetRowProps {
   asset: Asset;
   references: ReferenceIndex;
-  /** One line of columns, rather than a phone's card. */
-  wide: boolean;
+  layout: RowLayout;
   /** The asset came valued on a chosen day, and is shown so. */
   historic: boolean;
   onPress: (asset: Asset) => void;
 }
 
-export const AssetRow = memo(function AssetRow({
-  asset,
-  references,
-  wide,
-  historic,
-  onPress,
-}: AssetRowProps) {
+export const AssetRow = memo(function AssetRow(props: AssetRowProps) {
+  const { asset, references, layout, historic, onPress } = props;
   const { books, money } = useOrganization();
   const { bookValue } = historic ? asset : valuedOn(asset, books.today, books.currency);
   // A disposed asset's value is outside the total above the list.
@@ -37,21 +32,18 @@ export const AssetRow = memo(function AssetRow({
       {money(bookValue)}
     </Text>
   );
-  // The end of a long path says most about where to look.
-  const place = references.tree
-    .lineageOf(asset.locationId)
-    .slice(-2)
-    .map(({ name }) => name)
-    .join(PATH_SEPARATOR);
+  const picture = asset.pictureId !== null && <AssetPicture asset={asset} size={38} />;
+  const path = references.tree.lineageOf(asset.locationId).map(({ name }) => name);
   const category = references.nameOf('category', asset.categoryId);
   const card = { testID: 'asset-row', onPress: () => onPress(asset) };
 
-  if (!wide)
+  if (layout === 'cards')
     return (
-      <Card {...card} className="gap-1.5 py-3.5">
-        <View className="flex-row items-start gap-3">
+      <Card {...card} className="gap-1.5 py-3">
+        <View className="flex-row items-start gap-2.5">
+          {picture}
           <View className="flex-1">
-            <Text numberOfLines={2} className="font-bold text-[16px]">
+            <Text numberOfLines={2} className="font-bold">
               {asset.name}
             </Text>
             <Text variant="label" numberOfLines={1}>
@@ -61,11 +53,12 @@ export const AssetRow = memo(function AssetRow({
           {value}
         </View>
         <View className="flex-row flex-wrap items-center justify-end gap-1.5">
-          <Text variant="caption" numberOfLines={1} className="min-w-[45%] flex-1">
-            {place}
+          {/* The end of a long path says most about where to look. */}
+          <Text variant="caption" numberOfLines={1} className="min-w-[60%] flex-1">
+            {path.slice(-2).join(PATH_SEPARATOR)}
           </Text>
-          <StatusBadges asset={asset} />
           <ConditionBadge condition={asset.condition} />
+          <StatusBadges asset={asset} />
         </View>
       </Card>
     );
@@ -75,37 +68,44 @@ export const AssetRow = memo(function AssetRow({
       <Text numberOfLines={2} className={`${CELLS.tag} font-bold text-[14px]`}>
         {asset.tag}
       </Text>
-      <View className={`${CELLS.name} flex-row flex-wrap items-center gap-1.5`}>
-        <View className="min-w-[50%] flex-1">
-          <Text variant="strong" numberOfLines={1}>
+      <View className={`${CELLS.name} flex-row items-center gap-2.5`}>
+        {picture}
+        <View className="flex-1">
+          <Text variant="strong" numberOfLines={2} className="text-[14px]">
             {asset.name}
           </Text>
-          <Text variant="caption" numberOfLines={1}>
-            {category}
-          </Text>
+          <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1">
+            <Text variant="caption" numberOfLines={1}>
+              {category}
+            </Text>
+            <StatusBadges asset={asset} />
+          </View>
         </View>
-        <StatusBadges asset={asset} />
       </View>
       <View className={CELLS.place}>
         <Text numberOfLines={1} className="text-[14px]">
-          {place}
+          {path.at(-1)}
         </Text>
         <Text variant="caption" numberOfLines={1}>
-          {references.nameOf('department', asset.departmentId)}
+          {path.slice(0, -1).join(PATH_SEPARATOR)}
         </Text>
       </View>
       <View className={CELLS.condition}>
         <ConditionBadge condition={asset.condition} />
       </View>
-      <Text variant="caption" numeric className={CELLS.purchaseDate}>
-        {formatDay(asset.purchaseDate)}
-      </Text>
-      <View className={CELLS.amount}>
-        <Text variant="caption" numeric>
-          {money(asset.cost)}
-        </Text>
-      </View>
-      <View className={CELLS.amount}>{value}</View>
+      {layout === 'allColumns' && (
+        <>
+          <Text variant="caption" numeric className={CELLS.purchaseDate}>
+            {formatDay(asset.purchaseDate)}
+          </Text>
+          <View className={CELLS.cost}>
+            <Text variant="caption" numeric>
+              {money(asset.cost)}
+            </Text>
+          </View>
+        </>
+      )}
+      <View className={CELLS.value}>{value}</View>
     </Card>
   );
 });

@@ -4,10 +4,16 @@ import { cn } from '@/components/kit/cn';
 import { Icon } from '@/components/kit/Icon';
 import { Text } from '@/components/kit/Text';
 import { Touchable } from '@/components/kit/Touchable';
-import { CELLS } from './columns';
+import { CELLS, type RowLayout } from './columns';
+
+interface ColumnHeadsProps {
+  layout: RowLayout;
+  sort: Sort;
+  onSort: (sort: Sort) => void;
+}
 
 /** Stands over the rows of the wide list. A head that can sort does so, and reverses on a second press. */
-export function ColumnHeads({ sort, onSort }: { sort: Sort; onSort: (sort: Sort) => void }) {
+export function ColumnHeads({ layout, sort, onSort }: ColumnHeadsProps) {
   const current = parseSort(sort);
   const head = (label: string, cell: string, key?: SortKey) => (
     <View className={cell}>
@@ -35,9 +41,9 @@ export function ColumnHeads({ sort, onSort }: { sort: Sort; onSort: (sort: Sort)
       {head('Name', CELLS.name, 'name')}
       {head('Location', CELLS.place)}
       {head('Condition', CELLS.condition)}
-      {head('Purchased', CELLS.purchaseDate, 'purchaseDate')}
-      {head('Cost', CELLS.amount, 'cost')}
-      {head('Book value', CELLS.amount)}
+      {layout === 'allColumns' && head('Purchased', CELLS.purchaseDate, 'purchaseDate')}
+      {layout === 'allColumns' && head('Cost', CELLS.cost, 'cost')}
+      {head('Book value', CELLS.value)}
     </View>
   );
 }

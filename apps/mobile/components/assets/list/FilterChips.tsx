@@ -1,12 +1,24 @@
 import type { Sort } from '@fam/domain/api/register';
 import { useState } from 'react';
+import { Button } from '@/components/kit/Button';
 import { Chip, ChipRow } from '@/components/kit/Chip';
 import { type Option, optionsOf } from '@/components/kit/options';
 import { RecordPicker } from '@/components/kit/RecordPicker';
-import { Button } from '@/components/kit/Button';
 import { ReferencePicker } from '@/components/references/ReferencePicker';
-import { SORT_LABELS } from './columns';
 import { CHOICE_FILTERS, type FilterControls, REFERENCE_FILTERS, withField } from './filters';
+
+const SORT_LABELS: Record<Sort, string> = {
+  tag: 'Tag, A to Z',
+  '-tag': 'Tag, Z to A',
+  name: 'Name, A to Z',
+  '-name': 'Name, Z to A',
+  '-purchaseDate': 'Newest purchase',
+  purchaseDate: 'Oldest purchase',
+  '-cost': 'Highest cost',
+  cost: 'Lowest cost',
+  '-updatedAt': 'Recently changed',
+  updatedAt: 'Longest unchanged',
+};
 
 interface FilterChipsProps extends FilterControls {
   sort: Sort;
@@ -36,6 +48,7 @@ export function FilterChips({ filter, fixed, onChange, sort, onSort }: FilterChi
         <ReferencePicker
           key={field}
           chip
+          withArchived
           kind={kind}
           value={filter[field]}
           onChange={(id) => onChange(withField(filter, field, id))}

@@ -33,6 +33,7 @@ export function FilterSheet({ filter, fixed, onChange, count, onClose }: FilterS
       {REFERENCE_FILTERS.filter(({ field }) => !fixed[field]).map(({ field, kind }) => (
         <ReferencePicker
           key={field}
+          withArchived
           kind={kind}
           value={filter[field]}
           onChange={(id) => onChange(withField(filter, field, id))}

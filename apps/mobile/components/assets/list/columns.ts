@@ -1,25 +1,22 @@
-import type { Sort } from '@fam/domain/api/register';
+import { useWindowDimensions } from 'react-native';
+import { useWide } from '@/components/kit/useWide';
 
-export const SORT_LABELS: Record<Sort, string> = {
-  tag: 'Tag, A to Z',
-  '-tag': 'Tag, Z to A',
-  name: 'Name, A to Z',
-  '-name': 'Name, Z to A',
-  '-purchaseDate': 'Newest purchase',
-  purchaseDate: 'Oldest purchase',
-  '-cost': 'Highest cost',
-  cost: 'Lowest cost',
-  '-updatedAt': 'Recently changed',
-  updatedAt: 'Longest unchanged',
-};
+/** Cards on a phone, then columns, and cost and purchase date too where there is room for them. */
+export type RowLayout = 'cards' | 'columns' | 'allColumns';
+
+export function useRowLayout(): RowLayout {
+  const { width } = useWindowDimensions();
+  return !useWide() ? 'cards' : width < 1240 ? 'columns' : 'allColumns';
+}
 
 /** The cells of the wide list, shared by its rows and their heads. */
 export const CELLS = {
-  row: 'flex-row items-center gap-4 px-4',
-  tag: 'w-[11%]',
-  name: 'flex-[5]',
-  place: 'flex-[4]',
-  condition: 'w-[76px] items-start',
-  purchaseDate: 'w-[92px]',
-  amount: 'w-[12%] items-end',
+  row: 'flex-row items-center gap-3 px-4',
+  tag: 'w-[88px]',
+  name: 'flex-[3]',
+  place: 'flex-[2]',
+  condition: 'w-[72px] items-start',
+  purchaseDate: 'w-[84px]',
+  cost: 'min-w-[96px] items-end',
+  value: 'min-w-[116px] items-end',
 };

@@ -9,13 +9,15 @@ import { Button } from '@/components/kit/Button';
 import { Divider } from '@/components/kit/Card';
 import { confirm } from '@/components/kit/confirm';
 import { Text } from '@/components/kit/Text';
-import { toast, toastError } from '@/components/kit/toast';
+import { toast } from '@/components/kit/toast';
 import { useOrganization } from '@/context/organization';
+import { useAction } from '@/hooks/useAction';
 import { submit } from '@/lib/sync/submit';
 
 /** An asset's revisions, latest first. The latest can be withdrawn. */
 export function Revisions({ asset }: { asset: Asset }) {
   const { books, can, money } = useOrganization();
+  const { busy, run } = useAction();
   if (asset.revisions.length === 0) return null;
 
   const withdraw = async ({ id, effectiveDate }: Revision) => {
@@ -54,7 +56,8 @@ export function Revisions({ asset }: { asset: Asset }) {
               label="Withdraw"
               variant="secondary"
               small
-              onPress={() => void withdraw(revision).catch(toastError)}
+              disabled={busy}
+              onPress={() => run(() => withdraw(revision))}
             />
           )}
         </View>
