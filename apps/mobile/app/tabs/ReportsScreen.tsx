@@ -2,8 +2,8 @@ import { formatDay } from '@fam/domain/day';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { Button } from '@/components/kit/Button';
-import { ChipRow } from '@/components/kit/Chip';
 import { EmptyState } from '@/components/kit/EmptyState';
+import { IconButton } from '@/components/kit/IconButton';
 import { Screen } from '@/components/kit/Screen';
 import { Sheet } from '@/components/kit/Sheet';
 import { AsOfChip } from '@/components/reports/AsOfChip';
@@ -40,19 +40,13 @@ export function ReportsScreen() {
       width="wide"
       onRefresh={refresh}
       actions={
-        <Button
-          small
-          variant="secondary"
-          icon="document-text-outline"
-          label="All reports"
-          onPress={() => setListing(true)}
-        />
+        <>
+          <AsOfChip asOf={viewpoint.asOf} onChange={(day) => change({ asOf: day })} />
+          <IconButton icon="document-text-outline" label="All reports" onPress={() => setListing(true)} />
+        </>
       }
     >
-      <ChipRow>
-        <AsOfChip asOf={viewpoint.asOf} onChange={(day) => change({ asOf: day })} />
-        <ScopeChips scope={viewpoint} onChange={change} />
-      </ChipRow>
+      <ScopeChips scope={viewpoint} onChange={change} />
       <SavedAt at={summary.savedAt} />
       <Standing day={asOf} />
       <Dashboard viewpoint={viewpoint} summary={summary} breakdowns={breakdowns} />

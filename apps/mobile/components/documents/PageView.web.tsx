@@ -1,9 +1,9 @@
+import { PIXELS_PER_MM } from '@fam/domain/documents/html';
 import { useImperativeHandle, useRef, useState } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { IconButton } from '@/components/kit/IconButton';
 import type { PageViewProps } from './PageView';
 
-const PIXELS_PER_MM = 96 / 25.4;
 const GUTTER = 16;
 
 /** A page as a sheet of paper. Its frame runs no script; it shares the app's origin only to be measured and printed. */

@@ -1,54 +1,24 @@
 import type { Scope } from '@fam/domain/api/register';
-import { useState } from 'react';
-import { Chip } from '@/components/kit/Chip';
-import { RecordPicker } from '@/components/kit/RecordPicker';
-import { useReferences } from '@/hooks/useReferences';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { ReferencePicker } from '@/components/references/ReferencePicker';
 
-const PARTS = [
-  { field: 'locationId', kind: 'location', list: 'locations', label: 'Location' },
-  { field: 'departmentId', kind: 'department', list: 'departments', label: 'Department' },
-  { field: 'categoryId', kind: 'category', list: 'categories', label: 'Category' },
-] as const;
-
-/** Archived entries are offered too, since a past date may have assets in them. */
-export function ScopeChips({ scope, onChange }: { scope: Scope; onChange: (change: Scope) => void }) {
-  const references = useReferences();
-  const [open, setOpen] = useState<(typeof PARTS)[number]>();
-  const optionsIn = ({ list }: (typeof PARTS)[number]) =>
-    [...references[list].values()]
-      .map(({ id, name, archived }) => ({
-        value: id,
-        label: list === 'locations' ? references.tree.pathOf(id) : name,
-        description: archived ? 'Archived' : undefined,
-      }))
-      .sort((one, other) => one.label.localeCompare(other.label));
-
-  return (
-    <>
-      {PARTS.map((part) => {
-        const id = scope[part.field];
-        const name = id && references[part.list].get(id)?.name;
-        return (
-          <Chip
-            key={part.field}
-            label={name ?? part.label}
-            aria-label={`${part.label}: ${name ?? 'all'}`}
-            selected={!!id}
-            trailingIcon="chevron-down"
-            onPress={() => setOpen(part)}
-          />
-        );
-      })}
-      {open && (
-        <RecordPicker
-          title={open.label}
-          options={optionsIn(open)}
-          noneLabel={`All ${open.list}`}
-          value={scope[open.field]}
-          onChange={(id) => onChange({ [open.field]: id ?? undefined })}
-          onClose={() => setOpen(undefined)}
-        />
-      )}
-    </>
-  );
+interface ScopeChipsProps {
+  scope: Scope;
+  onChange: (change: Scope) => void;
+  /** A chip that comes first. */
+  children?: ReactNode;
 }
+
+/**
+ * They wrap rather than scroll, so that no chosen scope is ever out of sight. Archived entries are offered
+ * too, since a past date may have assets in them.
+ */
+export const ScopeChips = ({ scope, onChange, children }: ScopeChipsProps) => (
+  <View className="-my-1 flex-row flex-wrap gap-x-1.5">
+    {children}
+    {(['location', 'department', 'category'] as const).map((kind) => (
+      <ReferencePicker key={kind} chip withArchived kind={kind} value={scope[`${kind}Id`]} onChange={(id) => onChange({ [`${kind}Id`]: id ?? undefined })} />
+    ))}
+  </View>
+);

@@ -19,6 +19,8 @@ export const html = (parts: TemplateStringsArray, ...values: Content[]) =>
 /** For markup that the code itself made, such as a QR code's SVG. Never for what a user typed. */
 export const trusted = (markup: string) => new Html(markup);
 
+export const PIXELS_PER_MM = 96 / 25.4;
+
 /** A whole HTML document and the paper that it is laid out for. */
 export interface Printable {
   html: string;

@@ -54,7 +54,7 @@ export function Indicators({ summary, viewpoint }: { summary: Summary; viewpoint
         onPress={open('overdue-tasks')}
       />
       <StatCard
-        label="Maintenance, 12 months"
+        label={'Maintenance, 12\u00a0months'}
         icon="construct-outline"
         {...amount('maintenanceCost12m')}
         onPress={open('maintenance-cost')}
@@ -66,7 +66,7 @@ export function Indicators({ summary, viewpoint }: { summary: Summary; viewpoint
         caption={
           summary.auditFoundRate === null
             ? 'No audit in 12 months'
-            : since(rateChange(summary.auditFoundRate, before.auditFoundRate))
+            : (since(rateChange(summary.auditFoundRate, before.auditFoundRate)) ?? 'Last 12 months')
         }
         onPress={open('found-rate')}
       />

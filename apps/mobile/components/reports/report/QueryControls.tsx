@@ -29,12 +29,11 @@ export function QueryControls({ kind, query, onChange }: QueryControlsProps) {
       </ChipRow>
     );
   return (
-    <View className="gap-2">
+    <View className="gap-3">
       {takes === 'period' && <PeriodBar period={{ from, to }} onChange={onChange} />}
-      <ChipRow>
+      <ScopeChips scope={query} onChange={onChange}>
         {takes === 'asOf' && <AsOfChip asOf={query.asOf} onChange={(asOf) => onChange({ asOf })} />}
-        <ScopeChips scope={query} onChange={onChange} />
-      </ChipRow>
+      </ScopeChips>
     </View>
   );
 }
