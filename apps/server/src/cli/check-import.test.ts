@@ -1,13 +1,13 @@
 import { fileURLToPath } from 'node:url';
 import { describe, expect, it } from 'vitest';
-import { checkImport } from './check-import';
+import { readImportFile } from './check-import';
 
 const fixture = (name: string) =>
   fileURLToPath(new URL(`../../../../packages/domain/src/csv/fixtures/${name}`, import.meta.url));
 
 describe('check-import', () => {
   it('gives rows and errors in the shapes of the import route', async () => {
-    const { rows, errors } = await checkImport(fixture('ten-rows-two-bad.csv'), {});
+    const { rows, errors } = await readImportFile(fixture('ten-rows-two-bad.csv'), {});
     expect(rows[0]).toEqual({
       row: 2,
       tag: 'FL-01',
@@ -36,16 +36,16 @@ describe('check-import', () => {
       dateOrder: 'mdy',
       currency: 'jpy',
     } as const;
-    expect((await checkImport(fixture('ambiguous-dates.csv'), options)).rows[1]).toMatchObject({
+    expect((await readImportFile(fixture('ambiguous-dates.csv'), options)).rows[1]).toMatchObject({
       tag: 'N-8',
       serial: 'A-2',
       notes: 'a=b',
       purchaseDate: '2023-11-12',
       cost: '450',
     });
-    expect((await checkImport(fixture('windows-1252.csv'), { encoding: 'windows-1252' })).rows[0].name).toBe(
-      'Fräse',
-    );
+    expect(
+      (await readImportFile(fixture('windows-1252.csv'), { encoding: 'windows-1252' })).rows[0].name,
+    ).toBe('Fräse');
   });
 
   it.each([
@@ -57,6 +57,6 @@ describe('check-import', () => {
     ['text-stays-text.csv', { currency: 'ABC' }, /not an ISO 4217/],
     ['absent.csv', {}, /Cannot read/],
   ])('stops on %s with %j, naming the cause', (name, options, cause) =>
-    expect(checkImport(fixture(name), options)).rejects.toThrow(cause),
+    expect(readImportFile(fixture(name), options)).rejects.toThrow(cause),
   );
 });

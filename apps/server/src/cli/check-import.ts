@@ -76,7 +76,7 @@ function questionsOf({ gaps, dateOrder, decimal }: Reading, { headers }: Sheet):
 }
 
 /** Reads a file as the app's preview does, against an empty register. */
-export async function checkImport(file: string, options: CheckImportOptions) {
+export async function readImportFile(file: string, options: CheckImportOptions) {
   const currency = (options.currency ?? 'USD').toUpperCase();
   if (!isCurrency(currency)) throw new Error(`${currency} is not an ISO 4217 currency code.`);
   const today = dayIn(Intl.DateTimeFormat().resolvedOptions().timeZone ?? 'UTC', new Date());
@@ -109,3 +109,6 @@ export async function checkImport(file: string, options: CheckImportOptions) {
     errors: withColumns([...reading.result.errors, ...plan.errors], sheet, reading.mapping),
   };
 }
+
+export const checkImport = async (file: string, options: CheckImportOptions) =>
+  console.log(JSON.stringify(await readImportFile(file, options), null, 2));
