@@ -1,6 +1,6 @@
-import { AppPage } from '../support/app-page';
+import { PagedPage } from './paged-page';
 
-export class AssetDetailPage extends AppPage {
+export class AssetDetailPage extends PagedPage {
   /** A part of the record in front, by its test id. */
   part = (id: string) => this.page.getByTestId(id).filter({ visible: true });
 

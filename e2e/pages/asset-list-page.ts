@@ -1,6 +1,6 @@
-import { AppPage } from '../support/app-page';
+import { PagedPage } from './paged-page';
 
-export class AssetListPage extends AppPage {
+export class AssetListPage extends PagedPage {
   rows = this.page.getByTestId('asset-row').filter({ visible: true });
   /** The count and total value under the title. */
   totals = this.text(/^[\d,]+ assets? · /);
