@@ -8,12 +8,15 @@ import { useReferences } from '@/hooks/useReferences';
 export function Signatures({ request }: { request: AssetRequest }) {
   const { nameOf } = useReferences();
   const line = (did: string, memberId: string | null, at: string) => (
-    <Text variant="caption">
-      {did} by {nameOf('member', memberId) || 'a member'}, {formatInstant(at)}
-    </Text>
+    <View className="flex-row flex-wrap justify-between gap-x-3">
+      <Text variant="caption" className="shrink text-ink">
+        {did} by {nameOf('member', memberId) || 'a member'}
+      </Text>
+      <Text variant="caption">{formatInstant(at)}</Text>
+    </View>
   );
   return (
-    <View className="gap-0.5 border-t border-line pt-3">
+    <View className="gap-1.5 border-t border-line pt-3">
       {line('Requested', request.requestedBy, request.requestedAt)}
       {request.decidedAt &&
         line(request.status === 'approved' ? 'Approved' : 'Rejected', request.decidedBy, request.decidedAt)}

@@ -22,22 +22,24 @@ interface LocationRowProps {
   onEdit?: () => void;
 }
 
-// Deeper levels stop moving in, which would leave no room on a phone. Their paths still place them.
+// A phone has room for this many indents, and for a path only where the indent does not place the row.
 const DEEPEST_INDENT = 4;
 
 export function LocationRow({ location, totals, indented, branch, onEdit }: LocationRowProps) {
   const navigation = useNavigation();
   const { money } = useOrganization();
   const { tree, nameOf } = useReferences();
-  const step = useWide() ? 28 : 14;
+  const wide = useWide();
   const { id, name, parentId } = location;
-  const depth = indented ? Math.min(tree.lineageOf(parentId).length, DEEPEST_INDENT) : 0;
+  const depth = tree.lineageOf(parentId).length;
+  const indent = indented ? Math.min(depth, DEEPEST_INDENT) : 0;
+  const showsPath = depth > (wide ? 0 : indent);
 
   return (
     <View
       testID={`location-${name}`}
       className="flex-row items-center rounded-2xl border border-line bg-card px-1"
-      style={{ marginLeft: depth * step }}
+      style={{ marginLeft: indent * (wide ? 28 : 14) }}
     >
       {branch ? (
         <IconButton
@@ -53,12 +55,12 @@ export function LocationRow({ location, totals, indented, branch, onEdit }: Loca
         </View>
       )}
       <Touchable
-        className="min-h-16 flex-1 flex-row items-center gap-3 rounded-2xl py-2.5 pr-3"
+        className="min-h-[60px] flex-1 flex-row items-center gap-3 rounded-2xl py-2.5 pr-3"
         onPress={() => navigation.navigate('AssetSelection', { title: tree.pathOf(id), locationId: id })}
       >
         <View className="flex-1 items-start">
           <Text variant="strong">{name}</Text>
-          {parentId && <Text variant="caption">{nameOf('location', parentId)}</Text>}
+          {showsPath && <Text variant="caption">{nameOf('location', parentId)}</Text>}
           <PendingMark id={id} className="mt-1" />
         </View>
         {totals && (

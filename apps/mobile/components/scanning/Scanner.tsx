@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 import { IconButton } from '@/components/kit/IconButton';
 import { LabelledInput } from '@/components/kit/form/TextField';
 import { Viewfinder } from './Viewfinder';
@@ -19,8 +19,8 @@ export function Scanner({ onScan }: { onScan: (tag: string) => void }) {
         value={typed}
         onChangeText={setTyped}
         onSubmitEditing={enter}
-        submitBehavior="submit"
-        blurOnSubmit={false}
+        // A phone's keyboard would hide the outcome; a desk scanner needs the field to keep the focus.
+        blurOnSubmit={Platform.OS !== 'web'}
         returnKeyType="go"
         autoCapitalize="characters"
         autoComplete="off"

@@ -56,13 +56,9 @@ export function ScanTagScreen({ navigation }: ScreenProps<'ScanTag'>) {
   };
 
   return (
-    <Screen
-      title="Scan a tag"
-      subtitle="Opens the asset that carries it"
-      width="narrow"
-      footer={scanned && outcome()}
-    >
+    <Screen title="Scan a tag" subtitle="Opens the asset that carries it" width="narrow">
       <Scanner onScan={setScanned} />
+      {scanned !== undefined && outcome()}
     </Screen>
   );
 }
