@@ -75,13 +75,13 @@ export const cssVariables = (scheme: Scheme): Record<string, string> =>
 
 /** An asset tag that carries falling bars, on a square of 100. The icons in assets/ are drawn from it too. */
 export function logoSvg({ radius = 26, scale = 1, ground = true } = {}): string {
-  const bar = (x: number, top: number) => `M${x} ${top}h7v${71 - top}h-7z`;
+  const bar = (x: number, top: number) => `M${x} ${top}h8v${64 - top}h-8z`;
   const tag =
-    'M46 17.5a6 6 0 0 1 8 0l18 16a6 6 0 0 1 2 4.5V77a6 6 0 0 1-6 6H32a6 6 0 0 1-6-6V38a6 6 0 0 1 2-4.5z';
-  const hole = 'M50 28a4.5 4.5 0 1 0 0 9a4.5 4.5 0 1 0 0-9z';
+    'M35 28h43a6 6 0 0 1 6 6v32a6 6 0 0 1-6 6H35a6 6 0 0 1-4.6-2.1L16 53.9a6 6 0 0 1 0-7.8l14.4-16A6 6 0 0 1 35 28z';
+  const hole = 'M29 45.5a4.5 4.5 0 1 0 0 9a4.5 4.5 0 1 0 0-9z';
   return `<svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 100 100">
     ${ground ? `<rect width="100" height="100" rx="${radius}" fill="${light.brand}"/>` : ''}
     <path transform="translate(50 50) scale(${scale}) translate(-50 -50)" fill="${light.onAction}" fill-rule="evenodd"
-      d="${tag}${hole}${bar(35, 46)}${bar(46.5, 54)}${bar(58, 62)}"/>
+      d="${tag}${hole}${bar(42, 36)}${bar(54.5, 45)}${bar(67, 54)}"/>
   </svg>`;
 }

@@ -25,13 +25,13 @@ export function AccountCard() {
     refreshAccount().catch(() => undefined);
   };
   return (
-    <Card hero className="flex-row items-center gap-4">
-      <IconTile icon="business" tone="brand" size={56} />
+    <Card hero className="flex-row items-center gap-3 px-4">
+      <IconTile icon="business" tone="brand" size={52} />
       <View className="flex-1 items-start gap-1">
         <Text variant="heading" className="max-w-full">
           {organization.name}
         </Text>
-        <Text variant="caption" className="max-w-full">
+        <Text variant="caption" numberOfLines={1} className="max-w-full">
           {member.email}
         </Text>
         <Badge label={ROLE_LABELS[member.role]} tone="good" />

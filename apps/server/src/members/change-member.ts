@@ -2,6 +2,7 @@ import type { Member } from '@fam/domain/people/records';
 import { Refusal } from '@fam/domain/refusal';
 import type { Role } from '@fam/domain/roles';
 import { findOwned } from '../db/owned';
+import { releaseTasks } from '../maintenance/assignees';
 import type { Write } from '../writes/write';
 
 async function loadMember(write: Write, id: string): Promise<Member> {
@@ -38,6 +39,7 @@ export async function changeRole(write: Write, id: string, role: Role): Promise<
     after: { role },
   });
   write.touchReferences();
+  await releaseTasks(write, { ...member, role });
   return { ...member, role };
 }
 
@@ -48,5 +50,7 @@ export async function removeMember(write: Write, id: string): Promise<Member> {
   await write.db.updateTable('members').set({ status: 'removed' }).where('id', '=', id).execute();
   write.record({ type: 'member.removed', subject: member.email, before: { role: member.role } });
   write.touchReferences();
-  return { ...member, status: 'removed' };
+  const removed: Member = { ...member, status: 'removed' };
+  await releaseTasks(write, removed);
+  return removed;
 }

@@ -61,6 +61,9 @@ const FIELDS: Record<string, [label: string, format?: Format]> = {
   bookValue: ['Book value', money],
   salvageValue: ['Salvage value', money],
   usefulLifeMonths: ['Useful life', months],
+  openingDate: ['Opening balance date', day],
+  openingBookValue: ['Opening book value', money],
+  remainingLifeMonths: ['Remaining life', months],
   defaultLifeMonths: ['Default life', months],
   recoveredAmount: ['Recovered', money],
   bookValueAtDisposal: ['Book value', money],
@@ -99,21 +102,25 @@ const FIELDS: Record<string, [label: string, format?: Format]> = {
 
 const NONE = 'None';
 
+export const fieldLabel = (key: string): string | undefined => FIELDS[key]?.[0];
+
+/** One of a record's values in words; null when it is absent or blank. */
+export function fieldText(key: string, values: EventValues, currency: string): string | null {
+  const text = [values[key] ?? []].flat().join(', ');
+  return text === '' ? null : (FIELDS[key]?.[1]?.(text, { currency, values }) ?? text);
+}
+
 export function changesOf(
   { subject, before, after }: Pick<ActivityEvent, 'subject' | 'before' | 'after'>,
   currency: string,
 ): Change[] {
-  return Object.entries(FIELDS).flatMap(([key, [label, format]]): Change[] => {
-    const read = (values: EventValues | null) => {
-      const text = [values?.[key] ?? []].flat().join(', ');
-      return values && text !== '' ? (format?.(text, { currency, values }) ?? text) : null;
-    };
-    const [was, is] = [read(before), read(after)];
+  return Object.entries(FIELDS).flatMap(([key, [label]]): Change[] => {
+    const [was, is] = [before, after].map((values) => values && fieldText(key, values, currency));
     const changed = before && after && key in before && key in after && was !== is;
     if (changed) return [{ label, before: was ?? NONE, after: is ?? NONE }];
     const fact = is ?? was;
     const saysNothing =
-      fact === null ||
+      !fact ||
       (fact === subject && (key === 'tag' || key === 'name')) ||
       key === 'archived' ||
       key === 'status';
