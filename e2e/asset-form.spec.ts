@@ -160,6 +160,6 @@ test('a duplicate can be deleted, and an asset with a history cannot', async ({
   await detail.recordCondition('Fair');
   await expect(detail.events).toHaveCount(2);
   await detail.button('More actions').click();
-  await expect(detail.dialog('More actions')).toContainText('it can only be disposed of');
+  await expect(detail.dialog('More actions')).toContainText('dispose of it instead');
   await expect(detail.row('Delete')).toHaveCount(0);
 });

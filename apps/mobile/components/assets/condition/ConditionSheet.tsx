@@ -4,19 +4,22 @@ import { LIMITS } from '@fam/domain/limits';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { Badge } from '@/components/kit/Badge';
+import { cn } from '@/components/kit/cn';
 import { LabelledInput } from '@/components/kit/form/TextField';
 import type { IconName } from '@/components/kit/Icon';
-import { ListRow } from '@/components/kit/ListRow';
+import { IconTile } from '@/components/kit/IconTile';
 import { Notice } from '@/components/kit/Notice';
 import { Sheet } from '@/components/kit/Sheet';
+import { Text } from '@/components/kit/Text';
 import { toast } from '@/components/kit/toast';
+import { Touchable } from '@/components/kit/Touchable';
 import { messageOf } from '@/lib/errors';
 import { submit } from '@/lib/sync/submit';
 import { CONDITION_TONES } from '../badges';
 
 const CHOICES: Record<Condition, { icon: IconName; description: string }> = {
   new: { icon: 'sparkles-outline', description: 'Unused, or as good as' },
-  good: { icon: 'checkmark-circle-outline', description: 'Works well, with light wear' },
+  good: { icon: 'checkmark-circle-outline', description: 'Works, with light wear' },
   fair: { icon: 'contrast-outline', description: 'Works, with clear wear' },
   poor: { icon: 'warning-outline', description: 'Needs repair soon' },
   broken: { icon: 'close-circle-outline', description: 'Cannot be used' },
@@ -57,16 +60,22 @@ export function ConditionSheet({ asset, onClose }: { asset: Asset; onClose: () =
       />
       <View className="gap-2">
         {CONDITIONS.map((condition) => (
-          <ListRow
+          <Touchable
             key={condition}
-            card
-            {...CHOICES[condition]}
-            title={CONDITION_LABELS[condition]}
-            tone={CONDITION_TONES[condition]}
-            value={condition === asset.condition && <Badge label="Current" />}
             disabled={saving}
             onPress={() => void record(condition)}
-          />
+            className={cn(
+              'flex-row items-center gap-3 rounded-2xl border bg-card px-3.5 py-2.5',
+              condition === asset.condition ? 'border-brand' : 'border-line',
+            )}
+          >
+            <IconTile icon={CHOICES[condition].icon} tone={CONDITION_TONES[condition]} />
+            <View className="flex-1">
+              <Text variant="strong">{CONDITION_LABELS[condition]}</Text>
+              <Text variant="caption">{CHOICES[condition].description}</Text>
+            </View>
+            {condition === asset.condition && <Badge label="Current" />}
+          </Touchable>
         ))}
       </View>
     </Sheet>

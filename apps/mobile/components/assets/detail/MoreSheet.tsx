@@ -19,7 +19,7 @@ export function MoreSheet({ asset, onClose }: { asset: Asset; onClose: () => voi
   const hasHistory = useTimeline(asset.id).items.some(({ type }) => type !== 'asset.created');
   const obstacle =
     deletionProblems(asset, books)[0]?.message ??
-    (hasHistory ? 'It has a history, so it can only be disposed of.' : null);
+    (hasHistory ? 'It has a history: dispose of it instead' : null);
 
   const remove = async () => {
     const agreed = await confirm({

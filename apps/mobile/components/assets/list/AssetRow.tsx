@@ -52,9 +52,9 @@ export const AssetRow = memo(function AssetRow(props: AssetRowProps) {
           </View>
           {value}
         </View>
-        <View className="flex-row flex-wrap items-center justify-end gap-1.5">
+        <View className="flex-row flex-wrap items-center gap-1.5">
           {/* The end of a long path says most about where to look. */}
-          <Text variant="caption" numberOfLines={1} className="min-w-[60%] flex-1">
+          <Text variant="caption" numberOfLines={1} className="min-w-[68%] flex-1">
             {path.slice(-2).join(PATH_SEPARATOR)}
           </Text>
           <ConditionBadge condition={asset.condition} />
