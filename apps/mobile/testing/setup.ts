@@ -2,3 +2,9 @@ import 'react-native-gesture-handler/jestSetup';
 import { configure } from '@testing-library/react-native';
 
 configure({ asyncUtilTimeout: 20_000 });
+
+// Seeing Node's Buffer, this library would take Expo's UTF-8-only TextDecoder for Node's. A phone has no Buffer.
+const nodeBuffer = globalThis.Buffer;
+globalThis.Buffer = undefined;
+require('@exodus/bytes/encoding.js');
+globalThis.Buffer = nodeBuffer;
