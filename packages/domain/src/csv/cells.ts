@@ -1,16 +1,18 @@
 import { CONDITIONS, USAGE_UNITS } from '../assets/asset';
 import { addMonths, type Day } from '../day';
+import { isCurrency } from '../money';
 import { fold } from '../text';
 import { IMPORT_FIELDS, type ImportField } from './columns';
 import { type DateOrder, readDay } from './dates';
 import { type DecimalMark, isShortened, readDecimal, splitCurrency, splitUnit } from './numbers';
 import { unescapeFormula } from './write';
 
-/** How one file writes its values. */
+/** How one file writes its values, and the register that they are read for. */
 export interface Notation {
   dateOrder: DateOrder;
   decimal: DecimalMark;
   today: Day;
+  currency: string;
 }
 
 /** A fault is the end of a sentence that begins with the field and the cell. */
@@ -19,6 +21,7 @@ export type CellValue = { value: string | number } | { fault: string };
 const QUOTED_AS_FORMULA = /^="([^"]*)"$/;
 // The replacement character, and the control codes that a wrong encoding or a fixed-width export leaves.
 const GARBLED = /\uFFFD|(?![\t\n])\p{Cc}/u;
+const OTHER_MARK = { point: 'comma', comma: 'point' } as const;
 const KEYWORDS = { condition: CONDITIONS, usageUnit: USAGE_UNITS };
 const SAME_AS: Record<string, string> = {
   h: 'hours',
@@ -41,10 +44,6 @@ const YEARS_AHEAD: Partial<Record<ImportField, number>> = { inServiceDate: 10, w
 export const latestDayFor = (field: ImportField, today: Day) =>
   addMonths(today, 12 * (YEARS_AHEAD[field] ?? 0));
 
-/** The digits and marks of an amount or a life, without its currency or unit. */
-export const numberIn = (field: ImportField, cell: string) =>
-  (IMPORT_FIELDS[field].kind === 'amount' ? splitCurrency(cell) : splitUnit(cell)).number;
-
 function textIn(cell: string): CellValue {
   if (GARBLED.test(cell)) return { fault: 'holds a character that is not text; the encoding may be wrong' };
   return { value: QUOTED_AS_FORMULA.exec(cell)?.[1] ?? unescapeFormula(cell) };
@@ -61,34 +60,38 @@ function dayIn(field: ImportField, cell: string, { dateOrder, today }: Notation)
   return { fault: 'is not a real date' };
 }
 
-function decimalIn(field: ImportField, cell: string, { decimal }: Notation): CellValue {
-  const number = numberIn(field, cell);
+function amountIn(cell: string, { decimal }: Notation): CellValue {
+  const { number } = splitCurrency(cell);
   if (isShortened(number))
     return { fault: 'was shortened by a spreadsheet. Format the column as numbers and save the file again' };
   const value = readDecimal(number, decimal);
   if (value !== null) return { value };
-  return readDecimal(number, decimal === 'point' ? 'comma' : 'point')
+  return readDecimal(number, OTHER_MARK[decimal])
     ? { fault: `is not a number in a file with a decimal ${decimal}` }
     : { fault: 'is not a number' };
 }
 
-function monthsIn(field: ImportField, cell: string, notation: Notation): CellValue {
-  const read = decimalIn(field, cell, notation);
-  if ('fault' in read) return read;
-  const months = Number(read.value) * (splitUnit(cell).months ?? (field === 'usefulLifeYears' ? 12 : 1));
+/** No life runs to thousands, so either mark can only be a decimal one. */
+function monthsIn(field: ImportField, cell: string, { decimal }: Notation): CellValue {
+  const { number, months: unit = field === 'usefulLifeYears' ? 12 : 1 } = splitUnit(cell);
+  const count = readDecimal(number, decimal) ?? readDecimal(number, OTHER_MARK[decimal]);
+  if (count === null) return { fault: 'is not a number' };
+  const months = Number(count) * unit;
   // Years come rounded: 40 months are written 3.33.
-  const tolerance = field === 'usefulLifeYears' ? 0.061 : 0;
+  const tolerance = unit === 12 ? 0.061 : 0;
   return Math.abs(months - Math.round(months)) <= tolerance
     ? { value: Math.round(months) }
     : { fault: 'is not a whole number of months' };
 }
 
-function keywordIn(field: ImportField, cell: string): CellValue {
+function keywordIn(field: ImportField, cell: string, { currency }: Notation): CellValue {
   const word = fold(cell).replace(/\.$/, '');
-  if (field !== 'condition' && field !== 'usageUnit')
-    return GONE.test(word)
-      ? { fault: 'says the asset is gone; only held assets are imported' }
-      : { value: word };
+  if (field === 'status' && GONE.test(word))
+    return { fault: 'says the asset is gone; only held assets are imported' };
+  const code = word.toUpperCase();
+  if (field === 'currency' && isCurrency(code) && code !== currency)
+    return { fault: `is not the register's, ${currency}` };
+  if (field !== 'condition' && field !== 'usageUnit') return { value: word };
   const value = KEYWORDS[field].find((keyword) => keyword === word || keyword === SAME_AS[word]);
   return value ? { value } : { fault: `is not one of: ${KEYWORDS[field].join(', ')}` };
 }
@@ -101,11 +104,11 @@ export function readCell(field: ImportField, cell: string, notation: Notation): 
     case 'date':
       return dayIn(field, cell, notation);
     case 'amount':
-      return decimalIn(field, cell, notation);
+      return amountIn(cell, notation);
     case 'duration':
       return monthsIn(field, cell, notation);
     case 'keyword':
-      return keywordIn(field, cell);
+      return keywordIn(field, cell, notation);
   }
 }
 

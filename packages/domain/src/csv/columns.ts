@@ -67,6 +67,7 @@ export const IMPORT_FIELDS = {
     'opening date, accumulated depreciation date, depreciated through, depreciated to, depreciation date, as of date, as of, as at',
   ),
   remainingLifeMonths: column('duration', 'Remaining life at opening (months)'),
+  currency: column('keyword', 'Currency', 'currency code'),
   status: column('keyword', 'Status', 'asset status'),
 };
 

@@ -50,6 +50,15 @@ describe('the layout of a file', () => {
     });
   });
 
+  it('never takes a row of totals for an asset', () => {
+    const values = { tag: 'FA-1', purchaseDate: '2020-01-15', usefulLifeMonths: '60' };
+    expect(readFile('Name,Cost\nSaw,900\nVan,100\nGrand total,1000', { values })).toMatchObject({
+      plan: { totalCost: '1000.00' },
+      errors: [{ row: 4, message: expect.stringContaining('row of totals') }],
+    });
+    expect(readFile(`${HEADER}\nTotal-1,Total station,2020-01-15,900,12`).rows).toHaveLength(1);
+  });
+
   it('keeps the first row of a file that has no header', () => {
     const mapping = { tag: 0, name: 1, purchaseDate: 2, cost: 3, usefulLifeMonths: 4 };
     expect(readFile('A,Saw,2020-01-15,900,12\nB,Saw,2020-01-15,900,12', { mapping }).rows).toHaveLength(2);

@@ -1,7 +1,7 @@
 import { type Day, formatDay } from '../day';
 import { currencyPrefix } from '../money';
-import { isBlank, latestDayFor, numberIn } from './cells';
-import { IMPORT_FIELD_NAMES, IMPORT_FIELDS, type ImportField, type Mapping } from './columns';
+import { isBlank, latestDayFor } from './cells';
+import { IMPORT_FIELD_NAMES, IMPORT_FIELDS, type Mapping } from './columns';
 import { DATE_ORDERS, type DateOrder, mayBeYearFirst, readDay } from './dates';
 import { DECIMAL_MARKS, type DecimalMark, readDecimal, splitCurrency } from './numbers';
 import { type Example, type Settled, settle } from './settle';
@@ -10,13 +10,13 @@ import type { Sheet } from './sheet';
 // How a file writes dates and numbers, settled from the values in its mapped columns.
 
 function cellsOf(sheet: Sheet, mapping: Mapping, kinds: string[]) {
-  const cells: { row: number; cell: string; field: ImportField }[] = [];
+  const cells: { row: number; cell: string }[] = [];
   for (const field of IMPORT_FIELD_NAMES) {
     const column = mapping[field];
     if (column === undefined || !kinds.includes(IMPORT_FIELDS[field].kind)) continue;
     for (const row of sheet.rows) {
       const cell = row.cells[column] ?? '';
-      if (!isBlank(field, cell)) cells.push({ row: row.number, cell, field });
+      if (!isBlank(field, cell)) cells.push({ row: row.number, cell });
     }
   }
   return cells;
@@ -32,9 +32,9 @@ export function settleDateOrder(sheet: Sheet, mapping: Mapping, today: Day): Set
 
 export const settleDecimalMark = (sheet: Sheet, mapping: Mapping): Settled<DecimalMark> =>
   settle(
-    cellsOf(sheet, mapping, ['amount', 'duration']).map(({ row, cell, field }) => ({
+    cellsOf(sheet, mapping, ['amount']).map(({ row, cell }) => ({
       row,
-      cell: numberIn(field, cell),
+      cell: splitCurrency(cell).number,
     })),
     DECIMAL_MARKS,
     readDecimal,

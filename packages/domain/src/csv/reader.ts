@@ -39,15 +39,15 @@ export interface Reading {
 }
 
 /** These are typed apart from the file, so each is read on its own, and must have just one reading. */
-function readWholeFileValues(texts: WholeFileValues, { today }: Books) {
+function readWholeFileValues(texts: WholeFileValues, books: Books) {
   const wholeFile: Values = {};
   const gaps: Gap[] = [];
   for (const field of IMPORT_FIELD_NAMES) {
     const text = texts[field]?.trim();
     if (!text) continue;
     const reads = [
-      readCell(field, text, { dateOrder: 'dmy', decimal: 'point', today }),
-      readCell(field, text, { dateOrder: 'mdy', decimal: 'comma', today }),
+      readCell(field, text, { ...books, dateOrder: 'dmy', decimal: 'point' }),
+      readCell(field, text, { ...books, dateOrder: 'mdy', decimal: 'comma' }),
     ];
     const [value, other] = new Set(reads.flatMap((read) => ('value' in read ? [read.value] : [])));
     const plainly = IMPORT_FIELDS[field].kind === 'date' ? 'as YYYY-MM-DD' : 'like 1200.50';
@@ -71,9 +71,9 @@ export function readAssets(sheet: Sheet, choices: ReadingChoices, books: Books):
   const marks = currencyMarks(sheet, mapping);
   const foreign = marks.filter((mark) => !isMarkOf(books.currency, mark));
   const notation: Notation = {
+    ...books,
     dateOrder: dates.way ?? 'dmy',
     decimal: numbers.way ?? 'point',
-    today: books.today,
   };
   const layout = { mapping, notation, wholeFile, foreignMarks: marks.length > 1 ? foreign : [] };
   return {

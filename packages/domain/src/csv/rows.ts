@@ -73,6 +73,18 @@ function shiftProblems({ cells }: SheetRow, { headers }: Sheet, usualLength: num
   );
 }
 
+const TOTAL = /^((grand|sub)[ -]?)?totals?\b|\btotals?:?$|^(sum|summe|gesamt)\b/i;
+
+/** With numbered tags and a date for the whole file, a row of totals would otherwise pass for an asset. */
+const totalProblems = ({ cells }: SheetRow, { purchaseDate, tag, name }: Mapping): Problem[] =>
+  problemIf(
+    TOTAL.test(cells.find(Boolean) ?? '') &&
+      !cells[purchaseDate ?? -1] &&
+      !(cells[tag ?? -1] && cells[name ?? -1]),
+    'row',
+    'This looks like a row of totals, not an asset.',
+  );
+
 export function readRows(sheet: Sheet, layout: Layout, books: Books) {
   const drafts: DraftRow[] = [];
   const errors: RowError[] = [];
@@ -82,11 +94,11 @@ export function readRows(sheet: Sheet, layout: Layout, books: Books) {
   const { tag: firstTag, ...wholeFile } = layout.wholeFile;
 
   sheet.rows.forEach((row, index) => {
-    const shifted = shiftProblems(row, sheet, usualLength);
+    const notAnAsset = [...shiftProblems(row, sheet, usualLength), ...totalProblems(row, layout.mapping)];
     const { values, problems } = readRow(row.cells, fields, layout);
     const all: Values = { ...wholeFile, ...values };
     if (firstTag !== undefined) all.tag ??= numberedTag(String(firstTag), index);
-    const opening = [shifted, problems].find((found) => found.length > 0) ?? openingOf(all, books);
+    const opening = [notAnAsset, problems].find((found) => found.length > 0) ?? openingOf(all, books);
     if (Array.isArray(opening)) errors.push(rowErrorOf(row.number, opening));
     else {
       const {
@@ -95,6 +107,7 @@ export function readRows(sheet: Sheet, layout: Layout, books: Books) {
         openingDate,
         remainingLifeMonths,
         status,
+        currency,
         ...asset
       } = all;
       drafts.push({ row: row.number, ...asset, ...opening });

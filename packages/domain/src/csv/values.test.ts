@@ -112,6 +112,7 @@ describe('amounts', () => {
 
   it('lists the other currencies of a file that mixes them', () => {
     expect(costs(['$5.00', '€5.00', 'USD 5.00']).errors).toMatchObject([{ row: 3 }]);
+    expect(readFile(fileWith({ Currency: ['usd', 'EUR', ''] })).errors).toMatchObject([{ row: 3 }]);
   });
 
   it('are read right or asked about, never misread', () => {
@@ -141,6 +142,16 @@ describe('amounts', () => {
       ),
       SEEDED,
     );
+  });
+});
+
+describe('a life', () => {
+  it('takes either decimal mark, and must come to whole months', () => {
+    const { rows, errors } = readFile(
+      fileWith({ 'Life (years)': ['5.0', '2,5', '3.33', '1.3'], Cost: Array(4).fill('1,50') }),
+    );
+    expect(rows.map(({ usefulLifeMonths }) => usefulLifeMonths)).toEqual([60, 30, 40]);
+    expect(errors).toMatchObject([{ row: 5, column: 'Life (years)' }]);
   });
 });
 

@@ -51,7 +51,7 @@ export const ASSET_EXPORT_COLUMNS = [
   imported('status'),
   imported('purchaseDate', 'date'),
   imported('inServiceDate', 'date'),
-  column('currency', 'text', 'Currency'),
+  imported('currency'),
   imported('cost', 'money'),
   imported('salvageValue', 'money'),
   imported('usefulLifeMonths', 'count'),
