@@ -115,15 +115,15 @@ export const eachMarked = (marks: Uint8Array, visit: (row: number) => void) =>
 export const isScoped = ({ locationId, departmentId, categoryId }: Scope) =>
   Boolean(locationId ?? departmentId ?? categoryId);
 
-/** Tests whether the asset that a task, a request or an audit line is about lay in a scope on a day. */
-export function scopeTest(register: Register, scope: Scope, day: Day): (assetId: string) => boolean {
-  const { rows } = register;
-  const inPlace = placeTest(register, scope);
-  const category = scope.categoryId ? rows.categories.find(scope.categoryId) : null;
-  const on = pack(day);
-  return (assetId) => {
-    const row = rows.ids.rowOf(assetId, register.live.length);
-    if (row < 0 || (category !== null && rows.assets.of.category[row] !== category)) return false;
-    return !inPlace || inPlace(rows.placeOn(row, on));
-  };
+/**
+ * Marks, by their origin, the assets that lay in a scope on a day, held or not. It tells which tasks,
+ * requests and audit lines belong to the scope.
+ */
+export async function selectOrigins(register: Register, scope: Scope, day: Day): Promise<Uint8Array> {
+  const { ids } = register.rows;
+  const origins = new Uint8Array(register.live.length);
+  await eachMarked(await sift(register, sievesOf(register, scope, pack(day))), (row) => {
+    origins[ids.originOf(row)] = 1;
+  });
+  return origins;
 }

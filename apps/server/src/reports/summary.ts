@@ -6,7 +6,7 @@ import { toDecimal } from '@fam/domain/money';
 import type { Balance } from '@fam/domain/reports/balances';
 import { monthsOf, monthsSpanned, type Period, yearBefore } from '@fam/domain/reports/periods';
 import { openRegister } from '../register/open-register';
-import { isScoped, scopeTest } from '../register/selection';
+import { isScoped } from '../register/selection';
 import type { Scope } from '../scope';
 import { firstPurchaseDate, ledgerBalances } from './ledger-balances';
 import { scannedBalances } from './scanned-balances';
@@ -50,10 +50,7 @@ export async function summary(
   ];
   const earlier = yearBefore(asOf);
   const workOn = async (day: Day) =>
-    workIndicators(
-      await (register ? scopedWork(caller, day, scopeTest(register, scope, day)) : wholeWork(caller, day)),
-      currency,
-    );
+    workIndicators(await (register ? scopedWork(caller, register, scope, day) : wholeWork(caller, day)), currency);
   const [balances, [earlierBalance], work, earlierWork] = await Promise.all([
     balancesOver(periods),
     balancesOver([{ from: earlier, to: earlier }]),

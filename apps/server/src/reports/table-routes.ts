@@ -3,6 +3,7 @@ import { REPORT_ENDPOINTS, type ReportQuery } from '@fam/domain/api/reports';
 import { type ReportKind, REPORTS } from '@fam/domain/reports/registry';
 import { csvOf, type Report } from '@fam/domain/reports/report';
 import type { FastifyReply } from 'fastify';
+import { auditReport } from '../audits/report';
 import { readRoute, type Route } from '../http/route';
 import type { Scope } from '../scope';
 import { scopeLines, sendCsv, tableOf } from './respond';
@@ -34,11 +35,11 @@ export async function inSnapshot(caller: Scope, reply: FastifyReply): Promise<Sc
   return { ...caller, db, org };
 }
 
-export const fromRecords: Open<RecordsRequest> = async (caller, query, reply) =>
+const fromRecords: Open<RecordsRequest> = async (caller, query, reply) =>
   recordsRequest(await inSnapshot(caller, reply), query);
 
 /** The table and the CSV of one kind of report. */
-export function routesOf<Request extends ReportRequest, Item>(
+function routesOf<Request extends ReportRequest, Item>(
   kind: ReportKind,
   open: Open<Request>,
   make: (request: Request, query: ReportQuery) => Report<Item> | Promise<Report<Item>>,
@@ -73,4 +74,5 @@ export const tableRoutes = [
   routesOf('overdue-tasks', fromRecords, overdueTasksReport),
   routesOf('maintenance-cost', fromRecords, maintenanceCostReport),
   routesOf('found-rate', fromRecords, foundRateReport),
+  routesOf('audit', fromRecords, ({ caller }, { auditId }) => auditReport(caller, auditId)),
 ].flat();

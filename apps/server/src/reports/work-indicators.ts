@@ -1,12 +1,15 @@
+import type { Scope as ReportScope } from '@fam/domain/api/register';
 import { foundRateOf } from '@fam/domain/audits/records';
-import type { Day } from '@fam/domain/day';
+import { type Day, pack } from '@fam/domain/day';
 import { Sum, toDecimal } from '@fam/domain/money';
 import { twelveMonthsEnding } from '@fam/domain/reports/periods';
 import { taskTotals } from '../maintenance/task-totals';
+import { type Register, selectOrigins } from '../register/selection';
 import type { Scope } from '../scope';
-import { closedAudits, completedTasks, countedAssets, overdueTasks } from './work-records';
+import { workHistoryOf } from './work-history';
+import { closedAudits, openTasksDueBefore } from './work-records';
 
-export interface WorkTotals {
+interface WorkTotals {
   overdue: number;
   cost: bigint;
   found: number;
@@ -24,21 +27,29 @@ export async function wholeWork(caller: Scope, day: Day): Promise<WorkTotals> {
   return { ...tasks, found: total('found'), missing: total('missing') };
 }
 
-export async function scopedWork(
-  caller: Scope,
-  day: Day,
-  inScope: (assetId: string) => boolean,
-): Promise<WorkTotals> {
+/** Adds up the same tasks and audit lines as the reports behind the indicators list. */
+export async function scopedWork(caller: Scope, register: Register, scope: ReportScope, day: Day): Promise<WorkTotals> {
   const period = twelveMonthsEnding(day);
+  const [from, to] = [pack(period.from), pack(day)];
+  const inScope = await selectOrigins(register, scope, day);
+  const history = await workHistoryOf(caller, register.rows);
   const counts = { overdue: 0, found: 0, missing: 0 };
   const cost = new Sum();
-  for await (const batch of overdueTasks(caller, day))
-    for (const { assetId } of batch) if (inScope(assetId)) counts.overdue++;
-  for await (const batch of completedTasks(caller, period))
-    for (const task of batch) if (inScope(task.assetId)) cost.add(task.cost ?? 0);
-  for (const audit of await closedAudits(caller, period))
-    for await (const batch of countedAssets(caller, audit.id))
-      for (const { assetId, result } of batch) if (inScope(assetId)) counts[result]++;
+
+  for await (const batch of openTasksDueBefore(caller, day))
+    for (const { assetId } of batch) if (inScope[register.rows.originOf(assetId)] === 1) counts.overdue++;
+  for await (const { length, of: tasks } of history.tasksEndedSince(caller, period.from))
+    for (let at = 0; at < length; at++) {
+      if (inScope[tasks.asset[at]!] !== 1) continue;
+      const ended = tasks.ended[at]!;
+      if (ended > to) counts.overdue += Number(tasks.due[at]! < to);
+      else if (ended >= from) cost.add(tasks.cost[at]!);
+    }
+  for (const audit of await closedAudits(caller, period)) {
+    const { length, of: lines } = await history.linesOf(caller, audit.id);
+    for (let at = 0; at < length; at++)
+      if (inScope[lines.asset[at]!] === 1) counts[lines.found[at] === 1 ? 'found' : 'missing']++;
+  }
   return { ...counts, cost: cost.total };
 }
 

@@ -103,6 +103,10 @@ export class AssetRows {
     this.retire(this.ids.rowOf(id));
   }
 
+  originOf(id: string): number {
+    return this.ids.originOf(this.ids.rowOf(id));
+  }
+
   labelsOf(row: number) {
     const [tag = '', name = '', serial = ''] = this.labels.get(row).split('\0');
     return { tag, name, serial };

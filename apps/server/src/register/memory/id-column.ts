@@ -19,7 +19,7 @@ export class IdColumn {
     b: Int32Array,
     c: Int32Array,
     d: Int32Array,
-    earlier: Int32Array,
+    origin: Int32Array,
   });
   /** Open addressing: a row's number plus one, or 0 for an empty slot. */
   private slots = new Int32Array(128);
@@ -34,17 +34,20 @@ export class IdColumn {
     b[row] = words[1]!;
     c[row] = words[2]!;
     d[row] = words[3]!;
-    this.ids.of.earlier[row] = earlier;
+    this.ids.of.origin[row] = earlier < 0 ? row : this.originOf(earlier);
     this.enter(row);
     return earlier;
   }
 
-  /** The id's latest row among the first so many, or -1. */
-  rowOf(id: string, among = this.ids.length): number {
+  /** The id's latest row, or -1. */
+  rowOf(id: string): number {
     scratch.write(id.replaceAll('-', ''), 'hex');
-    let row = this.slots[this.slotOf(words[0]!, words[1]!, words[2]!, words[3]!)]! - 1;
-    while (row >= among) row = this.ids.of.earlier[row]!;
-    return row;
+    return this.slots[this.slotOf(words[0]!, words[1]!, words[2]!, words[3]!)]! - 1;
+  }
+
+  /** The first row with this row's id: a number for the asset that outlasts its changes. -1 for no row. */
+  originOf(row: number): number {
+    return this.ids.of.origin[row] ?? -1;
   }
 
   get(row: number): string {

@@ -67,7 +67,7 @@ describe('the columns of the index', () => {
     put(rows, { ...assets[5], name: 'Renamed' });
     expect([rows.assets.of.live[5], rows.deadCount]).toEqual([0, 1]);
     expect(rows.labelsOf(rows.ids.rowOf(assets[5].id)).name).toBe('Renamed');
-    expect(rows.ids.rowOf(assets[5].id, COUNT)).toBe(5);
+    expect([rows.labelsOf(5).name, rows.ids.originOf(COUNT)]).toEqual([assets[5].name, 5]);
   });
 
   it.each(['a', 'ab', '旋😀', '1a', '00', 'z-'])(

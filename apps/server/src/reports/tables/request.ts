@@ -1,11 +1,11 @@
 import type { Scope as ReportScope } from '@fam/domain/api/register';
 import type { ReportQuery } from '@fam/domain/api/reports';
-import { fiscalYearStart } from '@fam/domain/day';
+import { type Day, fiscalYearStart } from '@fam/domain/day';
 import { problemIf, refuseAny } from '@fam/domain/refusal';
 import type { Period } from '@fam/domain/reports/periods';
 import { loadNames, type Names } from '../../register/names';
 import { openRegister } from '../../register/open-register';
-import { isScoped, type Register, scopeTest } from '../../register/selection';
+import { isScoped, type Register, selectOrigins } from '../../register/selection';
 import type { Scope } from '../../scope';
 
 /** What a report is made from. A report on one date has that date as `period.to`. */
@@ -42,10 +42,15 @@ export async function registerRequest(caller: Scope, query: ReportQuery): Promis
   return { scope, period, register, names: await loadNames(caller) };
 }
 
+async function scopeSieve(caller: Scope, scope: ReportScope, day: Day): Promise<RecordsRequest['within']> {
+  if (!isScoped(scope)) return (records) => records;
+  const register = await openRegister(caller, scope);
+  const origins = await selectOrigins(register, scope, day);
+  return (records) => records.filter(({ assetId }) => origins[register.rows.originOf(assetId)] === 1);
+}
+
 export async function recordsRequest(caller: Scope, query: ReportQuery): Promise<RecordsRequest> {
   const { scope, period } = covered(caller, query);
-  const inScope = isScoped(scope) ? scopeTest(await openRegister(caller, scope), scope, period.to) : null;
-  const within: RecordsRequest['within'] = (rows) =>
-    inScope ? rows.filter(({ assetId }) => inScope(assetId)) : rows;
+  const within = await scopeSieve(caller, scope, period.to);
   return { scope, period, caller, within, names: await loadNames(caller) };
 }
