@@ -99,6 +99,10 @@ async function sift({ live }: Register, sieves: Sieve[]): Promise<Uint8Array> {
 /** Marks the rows that a filter matches. The list, its totals and every report select their assets here. */
 export const select = (register: Register, filter: AssetFilter) => sift(register, sievesOf(register, filter));
 
+/** Marks the assets that lay in a scope on a day, held or not. */
+export const selectPlaced = (register: Register, scope: Scope, day: Day) =>
+  sift(register, sievesOf(register, scope, pack(day)));
+
 /** Marks the assets bought in a period, held or not, by their place on its last day. */
 export function selectAdditions(register: Register, scope: Scope, period: Period) {
   const { purchased } = register.rows.assets.of;
@@ -115,14 +119,11 @@ export const eachMarked = (marks: Uint8Array, visit: (row: number) => void) =>
 export const isScoped = ({ locationId, departmentId, categoryId }: Scope) =>
   Boolean(locationId ?? departmentId ?? categoryId);
 
-/**
- * Marks, by their origin, the assets that lay in a scope on a day, held or not. It tells which tasks,
- * requests and audit lines belong to the scope.
- */
+/** The same as `selectPlaced`, by origin: it tells which tasks, requests and audit lines belong to a scope. */
 export async function selectOrigins(register: Register, scope: Scope, day: Day): Promise<Uint8Array> {
   const { ids } = register.rows;
   const origins = new Uint8Array(register.live.length);
-  await eachMarked(await sift(register, sievesOf(register, scope, pack(day))), (row) => {
+  await eachMarked(await selectPlaced(register, scope, day), (row) => {
     origins[ids.originOf(row)] = 1;
   });
   return origins;

@@ -4,7 +4,7 @@ import { Sum } from '@fam/domain/money';
 import { type Balance, balancesOf, type Flows, flowsFrom } from '@fam/domain/reports/balances';
 import type { Period } from '@fam/domain/reports/periods';
 import type { AssetRows } from '../register/memory/asset-rows';
-import { eachMarked, placeTest, type Register, select } from '../register/selection';
+import { eachMarked, placeTest, type Register, select, selectPlaced } from '../register/selection';
 
 /**
  * Adds one asset's flows to consecutive periods, where period `n` runs from after `ends[n]` through
@@ -65,37 +65,38 @@ const emptyFlows = (periods: readonly Period[]) => periods.map(() => flowsFrom((
 const rolled = (periods: readonly Flows<Sum>[]) =>
   balancesOf(periods.map((sums) => flowsFrom((kind) => sums[kind].total)));
 
-async function scan(
-  register: Register,
-  scope: Scope,
-  periods: readonly Period[],
-  flowsOf: (row: number) => readonly Flows<Sum>[],
-): Promise<void> {
+const endsOf = (periods: readonly Period[]) =>
+  [addDays(periods[0]!.from, -1), ...periods.map(({ to }) => to)].map(pack);
+
+/** A scope's balances over consecutive periods. Each period has the assets that lay in the scope on its own last day. */
+export async function scannedBalances(register: Register, scope: Scope, periods: readonly Period[]) {
   const { rows } = register;
-  const ends = [addDays(periods[0]!.from, -1), ...periods.map(({ to }) => to)].map(pack);
+  const ends = endsOf(periods);
+  const flows = emptyFlows(periods);
   const inPlace = placeTest(register, scope);
   await eachMarked(await select(register, { categoryId: scope.categoryId }), (row) => {
     // Most assets stay put, and one look at their place settles every period.
     const place = rows.placeOn(row, ends[1]!);
     const moves = inPlace !== null && rows.places.of.until[place]! <= ends[periods.length]!;
-    if (moves) addFlows(rows, row, ends, inPlace, flowsOf(row));
-    else if (!inPlace || inPlace(place)) addFlows(rows, row, ends, null, flowsOf(row));
+    if (moves) addFlows(rows, row, ends, inPlace, flows);
+    else if (!inPlace || inPlace(place)) addFlows(rows, row, ends, null, flows);
   });
-}
-
-/** The balances of a scope over consecutive periods, from its assets. */
-export async function scannedBalances(register: Register, scope: Scope, periods: readonly Period[]) {
-  const flows = emptyFlows(periods);
-  await scan(register, scope, periods, () => flows);
   return rolled(flows);
 }
 
-/** The same for each category that has an asset in the scope, by the category's id. */
+/**
+ * Balances by category id. All periods have the same assets, those in the scope on the very last day,
+ * so that the months of a year add up to the year.
+ */
 export async function balancesByCategory(register: Register, scope: Scope, periods: readonly Period[]) {
-  const { categories, assets } = register.rows;
+  const { rows } = register;
+  const { category } = rows.assets.of;
+  const ends = endsOf(periods);
   const flows: Flows<Sum>[][] = [];
-  await scan(register, scope, periods, (row) => (flows[assets.of.category[row]!] ??= emptyFlows(periods)));
+  await eachMarked(await selectPlaced(register, scope, periods.at(-1)!.to), (row) =>
+    addFlows(rows, row, ends, null, (flows[category[row]!] ??= emptyFlows(periods))),
+  );
   const balances = new Map<string, Balance[]>();
-  flows.forEach((ofCategory, code) => balances.set(categories.ids[code]!, rolled(ofCategory)));
+  flows.forEach((ofCategory, code) => balances.set(rows.categories.ids[code]!, rolled(ofCategory)));
   return balances;
 }

@@ -50,7 +50,10 @@ export async function summary(
   ];
   const earlier = yearBefore(asOf);
   const workOn = async (day: Day) =>
-    workIndicators(await (register ? scopedWork(caller, register, scope, day) : wholeWork(caller, day)), currency);
+    workIndicators(
+      await (register ? scopedWork(caller, register, scope, day) : wholeWork(caller, day)),
+      currency,
+    );
   const [balances, [earlierBalance], work, earlierWork] = await Promise.all([
     balancesOver(periods),
     balancesOver([{ from: earlier, to: earlier }]),

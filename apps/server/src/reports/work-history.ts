@@ -49,8 +49,16 @@ class WorkHistory {
 
   /** Whole months, from the one that holds `day`. */
   async *tasksEndedSince(caller: Scope, day: Day) {
-    const ended = caller.db.selectFrom('tasks').select('endedOn').where('orgId', '=', caller.org.id).where('endedOn', '>=', day).limit(1);
-    const [[first], [last]] = await Promise.all([ended.orderBy('endedOn').execute(), ended.orderBy('endedOn', 'desc').execute()]);
+    const ended = caller.db
+      .selectFrom('tasks')
+      .select('endedOn')
+      .where('orgId', '=', caller.org.id)
+      .where('endedOn', '>=', day)
+      .limit(1);
+    const [[first], [last]] = await Promise.all([
+      ended.orderBy('endedOn').execute(),
+      ended.orderBy('endedOn', 'desc').execute(),
+    ]);
     if (!first?.endedOn || !last?.endedOn) return;
     const pause = pacer();
     for (const { from } of monthsOf({ from: monthStart(first.endedOn), to: last.endedOn })) {

@@ -28,7 +28,12 @@ export async function wholeWork(caller: Scope, day: Day): Promise<WorkTotals> {
 }
 
 /** Adds up the same tasks and audit lines as the reports behind the indicators list. */
-export async function scopedWork(caller: Scope, register: Register, scope: ReportScope, day: Day): Promise<WorkTotals> {
+export async function scopedWork(
+  caller: Scope,
+  register: Register,
+  scope: ReportScope,
+  day: Day,
+): Promise<WorkTotals> {
   const period = twelveMonthsEnding(day);
   const [from, to] = [pack(period.from), pack(day)];
   const inScope = await selectOrigins(register, scope, day);

@@ -13,15 +13,22 @@ export function actionsOf(company: Company) {
     return admin.call(approve, { params: await manager.call(request, { body }), body: {} });
   };
   return {
-    transfer: (asset, fields) => approved(requestTransfer, approveTransfer, asset, { reason: 'Needed there', ...fields }),
-    dispose: (asset, fields) => approved(requestDisposal, approveDisposal, asset, { method: 'sale', recoveredAmount: '0', ...fields }),
+    transfer: (asset, fields) =>
+      approved(requestTransfer, approveTransfer, asset, { reason: 'Needed there', ...fields }),
+    dispose: (asset, fields) =>
+      approved(requestDisposal, approveDisposal, asset, { method: 'sale', recoveredAmount: '0', ...fields }),
     revise: async (asset, fields) =>
-      manager.call(reviseValue, { params: asset, body: { version: await versionOf(asset), reason: 'Review', ...fields } }),
+      manager.call(reviseValue, {
+        params: asset,
+        body: { version: await versionOf(asset), reason: 'Review', ...fields },
+      }),
   };
 }
 
 export const csvRecords = (csv: string) => Papa.parse<any>(csv, { header: true, skipEmptyLines: true }).data;
 
 /** A table's headline or total by label. */
-export const headlineOf = (table) => Object.fromEntries(table.headline.map(({ label, value }) => [label, value]));
-export const totalOf = (table) => Object.fromEntries(table.columns.map(({ label }, at) => [label, table.total[at]]));
+export const headlineOf = (table) =>
+  Object.fromEntries(table.headline.map(({ label, value }) => [label, value]));
+export const totalOf = (table) =>
+  Object.fromEntries(table.columns.map(({ label }, at) => [label, table.total[at]]));

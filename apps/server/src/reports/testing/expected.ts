@@ -6,11 +6,19 @@ import { bookValueOn } from '@fam/domain/value/book-value';
 
 // The definitions, asset by asset and in the plainest way, with neither the ledger nor the index.
 
-export const sumOf = (amounts: string[]) => toDecimal(amounts.reduce((sum, amount) => sum + toMinorSum(amount, 'USD'), 0n), 'USD');
+export const sumOf = (amounts: string[]) =>
+  toDecimal(
+    amounts.reduce((sum, amount) => sum + toMinorSum(amount, 'USD'), 0n),
+    'USD',
+  );
 
 export const valueOf = (asset, day) => toDecimal(bookValueOn(termsOf(asset, 'USD'), day), 'USD');
 
-export function assetsIn({ assets, transfers, locations }, { categoryId, locationId, departmentId }: any, day) {
+export function assetsIn(
+  { assets, transfers, locations },
+  { categoryId, locationId, departmentId }: any,
+  day,
+) {
   return assets.filter((asset) => {
     const nextMove = transfers.find(({ assetId, movedOn }) => assetId === asset.id && movedOn > day);
     const location = locations.find(({ id }) => id === (nextMove?.fromLocationId ?? asset.locationId));
@@ -40,11 +48,17 @@ export function indicators(history, scope, day) {
   const tasks = history.tasks.filter(inScope);
   const audits = history.audits.filter(({ closedOn }) => inYear(closedOn)).map(({ id }) => id);
   const lines = history.auditLines.filter((line) => audits.includes(line.auditId) && inScope(line));
-  const [found, missing] = ['found', 'missing'].map((kind) => lines.filter(({ result }) => result === kind).length);
+  const [found, missing] = ['found', 'missing'].map(
+    (kind) => lines.filter(({ result }) => result === kind).length,
+  );
   return {
     ...holdings(assets, day),
     overdueTasks: tasks.filter(({ dueDate, endedOn }) => dueDate < day && (endedOn ?? '9999') > day).length,
-    maintenanceCost12m: sumOf(tasks.filter(({ status, endedOn }) => status === 'done' && inYear(endedOn)).map(({ cost }) => toDecimal(cost, 'USD'))),
+    maintenanceCost12m: sumOf(
+      tasks
+        .filter(({ status, endedOn }) => status === 'done' && inYear(endedOn))
+        .map(({ cost }) => toDecimal(cost, 'USD')),
+    ),
     auditFoundRate: found + missing === 0 ? null : found / (found + missing),
   };
 }

@@ -22,7 +22,9 @@ const amount = fc.oneof(
 );
 
 const step = fc.record({
-  kind: fc.oneof(...Object.entries(KINDS).map(([kind, weight]) => ({ weight, arbitrary: fc.constant(kind) }))),
+  kind: fc.oneof(
+    ...Object.entries(KINDS).map(([kind, weight]) => ({ weight, arbitrary: fc.constant(kind) })),
+  ),
   wait: fc.nat(40),
   ago: fc.nat(500),
   pick: fc.nat(1_000),
@@ -35,17 +37,25 @@ const step = fc.record({
 export const histories = fc.noBias(fc.array(step, { minLength: 70, maxLength: 70 }));
 
 const money = (minor: number) => toDecimal(minor, 'USD');
-const part = (decimal: string, percent: number) => money(Math.floor((Number(decimal.replace('.', '')) / 100) * percent));
+const part = (decimal: string, percent: number) =>
+  money(Math.floor((Number(decimal.replace('.', '')) / 100) * percent));
 
 /** Plays a history through the API on a moving clock, and keeps its own account of what happened. */
-export async function playHistory(server: TestServer, steps, afterStep: (company, at: number) => Promise<void>) {
+export async function playHistory(
+  server: TestServer,
+  steps,
+  afterStep: (company, at: number) => Promise<void>,
+) {
   const company = await server.company({ fiscalStartMonth: 4 });
   const { manager, admin } = company;
   const act = actionsOf(company);
   const hall = await company.addEntry('locations', { name: 'Hall', parentId: company.location.id });
   const locations = [company.location, hall, await company.addEntry('locations', { name: 'Depot' })];
   const departments = [company.department, await company.addEntry('departments', { name: 'Sales' })];
-  const categories = [company.category, await company.addEntry('categories', { name: 'IT', defaultLifeMonths: 36 })];
+  const categories = [
+    company.category,
+    await company.addEntry('categories', { name: 'IT', defaultLifeMonths: 36 }),
+  ];
   const ids: string[] = [];
   const account = { transfers: [], disposals: [], plans: [], audits: [] };
   let today = '2023-01-28';
@@ -73,24 +83,50 @@ export async function playHistory(server: TestServer, steps, afterStep: (company
     if (kind === 'correct') await manager.call(editAsset, { params: asset, body: { version, ...terms } });
     if (kind === 'revise') {
       const bookValue = other % 2 ? part(asset.cost, percent) : null;
-      await act.revise(asset, { effectiveDate: day, usefulLifeMonths: life + 24, salvageValue: '0', bookValue });
+      await act.revise(asset, {
+        effectiveDate: day,
+        usefulLifeMonths: life + 24,
+        salvageValue: '0',
+        bookValue,
+      });
     }
     if (kind === 'withdraw' && asset.revisions.length > 0)
-      await manager.call(withdrawRevision, { params: { id: asset.id, revisionId: asset.revisions.at(-1).id }, query: { version } });
+      await manager.call(withdrawRevision, {
+        params: { id: asset.id, revisionId: asset.revisions.at(-1).id },
+        query: { version },
+      });
     if (kind === 'remove') {
       await manager.call(deleteAsset, { params: await company.readAsset(ids.at(-1)), query: { version: 1 } });
       ids.pop();
     }
     if (kind === 'transfer')
       account.transfers.push(
-        await act.transfer(asset, { toLocationId: oneOf(locations).id, toDeptId: oneOf(departments, percent).id, effectiveDate: day }),
+        await act.transfer(asset, {
+          toLocationId: oneOf(locations).id,
+          toDeptId: oneOf(departments, percent).id,
+          effectiveDate: day,
+        }),
       );
-    if (kind === 'dispose') account.disposals.push(await act.dispose(asset, { date: day, recoveredAmount: money(amount) }));
+    if (kind === 'dispose')
+      account.disposals.push(await act.dispose(asset, { date: day, recoveredAmount: money(amount) }));
     if (kind === 'plan')
-      account.plans.push(await manager.call(createPlan, { body: { assetId: asset.id, title: 'Oil', intervalDays: life, nextDue: today } }));
+      account.plans.push(
+        await manager.call(createPlan, {
+          body: { assetId: asset.id, title: 'Oil', intervalDays: life, nextDue: today },
+        }),
+      );
     if (kind === 'complete' && plan) {
-      const task = await server.db.selectFrom('tasks').select('id').where('planId', '=', plan.id).where('status', '=', 'open').executeTakeFirst();
-      if (task) await manager.call(completeTask, { params: task, body: { cost: money(amount), date: addDays(today, -(ago % 35)) } });
+      const task = await server.db
+        .selectFrom('tasks')
+        .select('id')
+        .where('planId', '=', plan.id)
+        .where('status', '=', 'open')
+        .executeTakeFirst();
+      if (task)
+        await manager.call(completeTask, {
+          params: task,
+          body: { cost: money(amount), date: addDays(today, -(ago % 35)) },
+        });
     }
     if (kind === 'stop' && plan) {
       plan.stopped = true;
@@ -114,7 +150,8 @@ export async function playHistory(server: TestServer, steps, afterStep: (company
     await afterStep(company, at);
   }
 
-  const stored = (table) => server.db.selectFrom(table).selectAll().where('orgId', '=', company.org.id).execute();
+  const stored = (table) =>
+    server.db.selectFrom(table).selectAll().where('orgId', '=', company.org.id).execute();
   return {
     ...{ company, today, locations, departments, categories, ...account },
     assets: await Promise.all(ids.map((id) => company.readAsset(id))),
