@@ -23,7 +23,7 @@ export const scopeLines = ({ locationId, departmentId, categoryId }: ReportScope
 /** One page of a report, or all of it for print, with the totals of the whole. */
 export async function tableOf<T>(
   { org, books, services }: Scope,
-  asked: Pick<ReportTable, 'title' | 'period' | 'scope'>,
+  asked: Pick<ReportTable, 'title' | 'period' | 'scope' | 'rowNoun' | 'groupedBy'>,
   report: Report<T>,
   { cursor, limit, rows }: Paging,
 ): Promise<ReportTable> {

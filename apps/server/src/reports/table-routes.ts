@@ -44,13 +44,13 @@ function routesOf<Request extends ReportRequest, Item>(
   open: Open<Request>,
   make: (request: Request, query: ReportQuery) => Report<Item> | Promise<Report<Item>>,
 ): Route[] {
-  const { title, takes } = REPORTS[kind];
+  const { title, takes, rowNoun, groupedBy = null } = REPORTS[kind];
   return [
     readRoute(REPORT_ENDPOINTS[kind].table, async (caller, { query, reply }) => {
       const request = await open(caller, query, reply);
       const { from, to } = request.period;
       const period = { from: takes === 'period' ? from : null, to };
-      const heading = { title, period, scope: scopeLines(request.scope, request.names) };
+      const heading = { title, period, rowNoun, groupedBy, scope: scopeLines(request.scope, request.names) };
       return tableOf(caller, heading, await make(request, query), query);
     }),
 

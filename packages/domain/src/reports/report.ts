@@ -23,8 +23,8 @@ export interface Report<T> {
   batches: AsyncIterable<Iterable<T>> | Iterable<Iterable<T>>;
   headline(totals: Totals<T>): RawFigure[];
   facts?: RawFigure[];
-  /** Where the period or the scope is not the one asked for, as for a report on one record. */
-  heading?: Partial<Pick<ReportTable, 'period' | 'scope'>>;
+  /** Where these differ from the query's or the registry's, as for a report on one record. */
+  heading?: Partial<Pick<ReportTable, 'period' | 'scope' | 'rowNoun'>>;
   /** The items of a group must be adjacent. */
   groups?: { keyOf(item: T): string; labelOf(key: string): string };
   linkOf?(item: T): Row['link'];

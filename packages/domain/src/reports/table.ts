@@ -47,6 +47,8 @@ export const reportTable = z.object({
   columns: z.array(column),
   rows: z.array(row),
   rowCount: z.number().describe('On all pages.'),
+  rowNoun: z.object({ one: z.string(), many: z.string() }),
+  groupedBy: z.string().nullable().describe('What the subtotals are of.'),
   nextCursor: z.string().nullable(),
   subtotals: z.array(subtotal).describe('Of all pages, in the order of the rows.'),
   total: z.array(cell).nullable(),

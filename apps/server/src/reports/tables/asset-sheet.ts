@@ -61,7 +61,10 @@ export async function assetSheet(
   const standing = standingOn(terms, today);
   const { text, date, money } = columnsFor<SchedulePeriod>();
   return {
-    heading: { scope: [`Asset: ${asset.tag}, ${asset.name}`] },
+    heading: {
+      scope: [`Asset: ${asset.tag}, ${asset.name}`],
+      ...(by === 'month' && { rowNoun: { one: 'month', many: 'months' } }),
+    },
     headline: () =>
       figures(
         [asset.disposalDate ? 'Book value at disposal' : 'Book value', 'money', standing.bookValue],
