@@ -2,12 +2,12 @@ import { stopPlan } from '@fam/domain/api/plans';
 import { cancelOrder, startOrder } from '@fam/domain/api/service-orders';
 import type { Task } from '@fam/domain/maintenance/records';
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
 import { View } from 'react-native';
 import { Button } from '@/components/kit/Button';
 import { confirm } from '@/components/kit/confirm';
-import { toast, toastError } from '@/components/kit/toast';
+import { toast } from '@/components/kit/toast';
 import { useOrganization } from '@/context/organization';
+import { useAction } from '@/hooks/useAction';
 import { submit } from '@/lib/sync/submit';
 
 const ENDINGS = {
@@ -31,31 +31,29 @@ const ENDINGS = {
 export function TaskActions({ task, onEnded }: { task: Task; onEnded: () => void }) {
   const navigation = useNavigation();
   const manages = useOrganization().can('manageAssets');
-  const [busy, setBusy] = useState(false);
+  const { busy, run } = useAction();
   const { assetId, planId, serviceOrderId } = task;
   const input = { params: { id: planId ?? serviceOrderId ?? '' }, body: {} };
   const ending = ENDINGS[task.kind];
   const startable = task.orderStatus === 'scheduled';
   if (!manages && !startable) return null;
 
-  const perform = (action: () => Promise<void>) => () => {
-    setBusy(true);
-    void action()
-      .catch(toastError)
-      .finally(() => setBusy(false));
-  };
-  const start = perform(async () => {
-    await submit(startOrder, input);
-    toast(`${task.assetTag} is now in service`);
-  });
-  const end = perform(async () => {
-    const { title, message, label } = ending;
-    if (!(await confirm({ title, message, confirmLabel: label, cancelLabel: 'Keep it', destructive: true })))
-      return;
-    await submit(ending.endpoint, input);
-    toast(ending.done);
-    onEnded();
-  });
+  const start = () =>
+    run(async () => {
+      await submit(startOrder, input);
+      toast(`${task.assetTag} is now in service`);
+    });
+  const end = () =>
+    run(async () => {
+      const { title, message, label } = ending;
+      if (
+        !(await confirm({ title, message, confirmLabel: label, cancelLabel: 'Keep it', destructive: true }))
+      )
+        return;
+      await submit(ending.endpoint, input);
+      toast(ending.done);
+      onEnded();
+    });
   const edit = () =>
     planId
       ? navigation.navigate('PlanForm', { assetId, planId })

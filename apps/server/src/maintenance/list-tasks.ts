@@ -1,6 +1,4 @@
-import { addDays, type Day } from '@fam/domain/day';
 import * as field from '@fam/domain/fields';
-import { weekEnd } from '@fam/domain/maintenance/due';
 import { can } from '@fam/domain/roles';
 import { sql } from 'kysely';
 import { z } from 'zod';
@@ -37,24 +35,6 @@ export async function listTasks(scope: Scope, { assetId, cursor, limit }: Paging
     (row) => taskOf(row, books.currency),
     ({ dueDate, id }) => [dueDate, id],
   );
-}
-
-export async function countTasks({ db, org, member, books: { today } }: Scope) {
-  const open = db
-    .selectFrom('tasks')
-    .select((row) => row.fn.countAll<number>().as('count'))
-    .where('orgId', '=', org.id)
-    .where('status', '=', 'open')
-    .$if(!can(member.role, 'allTasks'), (query) => query.where('assigneeId', '=', member.id));
-  const firstLater: Day = addDays(weekEnd(today), 1);
-  const counts = await db
-    .selectNoFrom([
-      open.where('dueDate', '<', today).as('overdue'),
-      open.where('dueDate', '>=', today).where('dueDate', '<', firstLater).as('thisWeek'),
-      open.where('dueDate', '>=', firstLater).as('later'),
-    ])
-    .executeTakeFirstOrThrow();
-  return { overdue: Number(counts.overdue), thisWeek: Number(counts.thisWeek), later: Number(counts.later) };
 }
 
 export async function serviceHistory(scope: Scope, assetId: string, { cursor, limit }: Paging) {

@@ -3,7 +3,8 @@ import * as tasks from '@fam/domain/api/tasks';
 import { readRoute, writeRoute } from '../http/route';
 import { alertTasks } from './alert-tasks';
 import { completeTask } from './complete-task';
-import { countTasks, listTasks, serviceHistory } from './list-tasks';
+import { countTasks } from './count-tasks';
+import { listTasks, serviceHistory } from './list-tasks';
 import { createPlan, editPlan, listPlans, stopPlan } from './plans';
 import { loadTask } from './task-queries';
 

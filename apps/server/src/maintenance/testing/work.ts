@@ -58,13 +58,11 @@ export async function workshop(server: TestServer, organization = {}) {
         .where('assetId', '=', asset.id)
         .orderBy('seq')
         .execute();
-      return rows
-        .slice(1)
-        .map((row) => ({
-          ...row,
-          before: JSON.parse(row.before ?? 'null'),
-          after: JSON.parse(row.after ?? 'null'),
-        }));
+      return rows.slice(1).map((row) => ({
+        ...row,
+        before: JSON.parse(row.before ?? 'null'),
+        after: JSON.parse(row.after ?? 'null'),
+      }));
     },
   };
 }

@@ -52,6 +52,7 @@ export async function createWorkTables(ddl: Ddl) {
   await ddl(`create index "tasksByDueDate" on tasks ("orgId", status, "dueDate", id)`);
   await ddl(`create index "tasksByEnd" on tasks ("orgId", "endedOn", id)`);
   await ddl(`create index "tasksByAsset" on tasks ("assetId", "orgId", status, "dueDate", id)`);
+  await ddl(`create index "tasksByAssetEnd" on tasks ("assetId", "orgId", status, "endedOn", seq)`);
   await ddl(`create index "tasksByAssignee" on tasks ("orgId", "assigneeId", status, "dueDate", id)`);
   await ddl(`create index "tasksByLeadDay" on tasks ("orgId", "assigneeId", status, "leadDay", id)
     where "leadDay" is not null`);
