@@ -36,3 +36,5 @@ export const ROUTES: Route[] = [
   ...exchangeRoutes,
   ...syncRoutes,
 ];
+
+export const ENDPOINTS = ROUTES.flatMap(({ endpoint }) => endpoint ?? []);

@@ -35,7 +35,7 @@ describeEachEngine('backups', (engine) => {
     const content = Buffer.from(PDF).toString('base64');
     const attachment = await admin.call(addAttachment, {
       params: asset,
-      body: { name: 'Warranty.pdf', content },
+      body: { name: 'Warranty.pdf', data: content },
     });
     // The load buys its assets after this day, so these answers do not depend on where the backup cut it.
     const paths = [

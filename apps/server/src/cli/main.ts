@@ -44,7 +44,7 @@ program
   .argument('<file>', 'the CSV file')
   .option('--map <field=Column>', 'read a field from a column; repeatable', repeated)
   .option('--default <field=value>', 'give a field one value for the whole file; repeatable', repeated)
-  .addOption(new Option('--date-order <order>', 'day or month first').choices(['dmy', 'mdy']))
+  .addOption(new Option('--date-order <order>', 'day or month first').choices(['dmy', 'mdy', 'ymd']))
   .addOption(new Option('--decimal <mark>', 'the decimal mark').choices(['point', 'comma']))
   .option('--encoding <name>', 'such as windows-1252; UTF-8 by default')
   .option('--currency <code>', 'an ISO 4217 code', 'USD')

@@ -9,7 +9,10 @@ export const encodeCursor = (position: unknown) =>
 export function decodeCursor<T>(cursor: string | undefined, position: z.ZodType<T>): T | undefined {
   if (cursor === undefined) return undefined;
   try {
-    return position.parse(JSON.parse(Buffer.from(cursor, 'base64url').toString()));
+    // Positions come from stored text, which has no NUL, and PostgreSQL fails on one.
+    const withoutNul = (_: string, value: unknown) =>
+      typeof value === 'string' ? value.replaceAll('\0', '') : value;
+    return position.parse(JSON.parse(Buffer.from(cursor, 'base64url').toString(), withoutNul));
   } catch {
     throw new Refusal('invalid', 'This cursor is not from this list. Start again without it.', {
       field: 'cursor',

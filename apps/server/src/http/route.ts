@@ -25,7 +25,7 @@ declare module 'fastify' {
 }
 
 /** Adds something to the server: usually one endpoint, through the functions below. */
-export type Route = (app: FastifyInstance, services: Services) => void;
+export type Route = ((app: FastifyInstance, services: Services) => void) & { endpoint?: Endpoint };
 
 /** A request's parts, already checked against the endpoint's schemas. */
 export interface Input<E extends Endpoint> {
@@ -63,7 +63,7 @@ function route<E extends Endpoint, Caller>(
 ): Route {
   const status = endpoint.creates ? 201 : endpoint.reply || endpoint.download ? 200 : 204;
   const callers = new WeakMap<FastifyRequest, Caller>();
-  return (app, services) =>
+  const register: Route = (app, services) =>
     app.route({
       method: endpoint.method,
       url: endpoint.path,
@@ -81,6 +81,7 @@ function route<E extends Endpoint, Caller>(
         return reply.code(status).send(answer);
       },
     });
+  return Object.assign(register, { endpoint });
 }
 
 export const publicRoute = <E extends Endpoint & { access: 'public' }>(
