@@ -31,7 +31,7 @@ export const TaskCard = memo(function TaskCard({ task }: { task: Task }) {
             {joined(task.assetTag, task.assetName)}
           </Text>
           {people ? (
-            <Text variant="caption" numberOfLines={1}>
+            <Text variant="caption" numberOfLines={2}>
               {people}
             </Text>
           ) : null}

@@ -1,6 +1,6 @@
 import { formatReading } from '@fam/domain/assets/usage';
 import { type Day, daysBetween, formatDay } from '@fam/domain/day';
-import type { TaskGroup } from '@fam/domain/maintenance/due';
+import { type TaskGroup, weekEnd } from '@fam/domain/maintenance/due';
 import type { Task, TaskKind } from '@fam/domain/maintenance/records';
 import { counted } from '@fam/domain/text';
 import type { IconName } from '@/components/kit/Icon';
@@ -21,7 +21,8 @@ export function dueText({ dueDate, threshold, usageUnit }: Task, today: Day): st
   if (dueDate === null) return `Due at ${formatReading(threshold ?? '', usageUnit)}`;
   const days = daysBetween(today, dueDate);
   if (days < 0) return `${counted(-days, 'day')} overdue`;
-  return ['Due today', 'Due tomorrow'][days] ?? `Due ${formatDay(dueDate)}`;
+  if (dueDate > weekEnd(today)) return `Due ${formatDay(dueDate)}`;
+  return ['Due today', 'Due tomorrow'][days] ?? `Due in ${days} days`;
 }
 
 /** How a plan repeats; null for a service order's task. */

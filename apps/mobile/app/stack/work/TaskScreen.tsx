@@ -14,6 +14,7 @@ import { MoneyField } from '@/components/kit/form/MoneyField';
 import { SelectField } from '@/components/kit/form/SelectField';
 import { TextField } from '@/components/kit/form/TextField';
 import { Grid } from '@/components/kit/Grid';
+import { Notice } from '@/components/kit/Notice';
 import { optionsOf } from '@/components/kit/options';
 import { Screen } from '@/components/kit/Screen';
 import { SkeletonCards } from '@/components/kit/Skeleton';
@@ -21,7 +22,7 @@ import { Text } from '@/components/kit/Text';
 import { toast } from '@/components/kit/toast';
 import { TaskActions } from '@/components/maintenance/TaskActions';
 import { TaskSummary } from '@/components/maintenance/TaskSummary';
-import { dueText, joined } from '@/components/maintenance/wording';
+import { dueText } from '@/components/maintenance/wording';
 import { useOrganization } from '@/context/organization';
 import { useTask } from '@/hooks/useTasks';
 import { newId } from '@/lib/ids';
@@ -31,24 +32,15 @@ const KIND_LABELS = { maintenance: 'Planned maintenance', service: 'Service orde
 
 export function TaskScreen({ route, navigation }: ScreenProps<'Task'>) {
   const { data: task, error, refetch } = useTask(route.params.id);
-  const leave = () =>
-    navigation.canGoBack() ? navigation.goBack() : navigation.replace('Tabs', { screen: 'Tasks' });
-
-  if (task?.status === 'open') return <CompleteTask key={task.id} task={task} onEnded={leave} />;
+  if (task) return <TaskPage key={task.id} task={task} onEnded={navigation.goBack} />;
   return (
-    <Screen title={task?.title ?? 'Task'} subtitle={task && KIND_LABELS[task.kind]} width="narrow">
-      {task ? (
-        <TaskSummary task={task} />
-      ) : error ? (
-        <ErrorState error={error} onRetry={refetch} />
-      ) : (
-        <SkeletonCards />
-      )}
+    <Screen title="Task" width="narrow">
+      {error ? <ErrorState error={error} onRetry={refetch} /> : <SkeletonCards />}
     </Screen>
   );
 }
 
-function CompleteTask({ task, onEnded }: { task: Task; onEnded: () => void }) {
+function TaskPage({ task, onEnded }: { task: Task; onEnded: () => void }) {
   const { books, today } = useOrganization();
   const form = useForm({
     resolver: zodResolver(withRules(completion, (input) => completionProblems(task, input, books))),
@@ -56,24 +48,46 @@ function CompleteTask({ task, onEnded }: { task: Task; onEnded: () => void }) {
     defaultValues: { date: today, cost: null, conditionAfter: null, notes: '' },
   });
   const { control } = form;
+  const { isDirty, isSubmitting, isSubmitSuccessful } = form.formState;
+  const page = { title: task.title, subtitle: KIND_LABELS[task.kind], width: 'narrow' } as const;
   const isService = task.kind === 'service';
+  // If someone else ends the task while this form is being filled in, what was typed stays in view.
+  const ended = task.status !== 'open' && !isSubmitting;
+
+  if (ended && (!isDirty || isSubmitSuccessful))
+    return (
+      <Screen {...page}>
+        <TaskSummary task={task} />
+      </Screen>
+    );
 
   return (
     <FormScreen
-      title={task.title}
-      subtitle={KIND_LABELS[task.kind]}
+      {...page}
       form={form}
+      submitDisabled={ended}
       submitLabel="Complete task"
       onSubmit={async (values) => {
         const body = { ...values, nextTaskId: isService ? undefined : newId() };
         const result = await submit(completeTask, { params: { id: task.id }, body });
         const next = result.status === 'saved' && result.reply.next;
-        toast(joined('Task completed', next && `Next: ${dueText(next, today)}`));
+        toast(
+          next
+            ? `Task completed. The next is ${dueText(next, today).replace('Due', 'due')}.`
+            : 'Task completed',
+        );
         onEnded();
       }}
     >
       <TaskSummary task={task} />
-      <TaskActions task={task} onEnded={onEnded} />
+      {ended ? (
+        <Notice
+          tone="warning"
+          message="This task has ended in the meantime, so what you typed below cannot be saved."
+        />
+      ) : (
+        <TaskActions task={task} onEnded={onEnded} />
+      )}
       <Text variant="heading" level={2} className="pt-2">
         Work done
       </Text>
