@@ -1,10 +1,9 @@
 import type { Endpoint, InputOf, Page, ReplyOf } from '@fam/domain/api/endpoint';
 import { type InfiniteData, keepPreviousData, useInfiniteQuery } from '@tanstack/react-query';
-import { useMemo } from 'react';
-import { send } from '@/lib/api/call';
 import type { ApiError } from '@/lib/api/errors';
 import type { Input } from '@/lib/api/http';
 import { keepFirstPage, readKey } from '@/lib/api/query-client';
+import { type AnsweredPage, fetchPage, savedAtOf, useOverlay, withdraws } from './useOverlay';
 import type { ReadOptions, ReadState } from './useRead';
 
 export type ItemOf<E> = ReplyOf<E> extends Page<infer Item> ? Item : never;
@@ -19,36 +18,63 @@ export interface PagedRead<Item, FirstPage = unknown> extends ReadState {
   loadMore: () => void;
 }
 
+interface Position {
+  cursor?: string;
+  after?: unknown;
+}
+
+const NO_ITEMS: never[] = [];
+
 /** `useRead` for an endpoint that pages by cursor. `refetch` starts again from the first page. */
 export function usePagedRead<E extends Endpoint>(
   endpoint: E,
   input: InputOf<E>,
   { enabled, keepPrevious }: ReadOptions = {},
 ): PagedRead<ItemOf<E>, ReplyOf<E>> {
-  type P = Page<ItemOf<E>>;
-  const queryKey = readKey('pages', endpoint, input as Input);
-  const query = useInfiniteQuery<P, ApiError, InfiniteData<P>, typeof queryKey, string | undefined>({
+  const asked = input as Input;
+  const queryKey = readKey('pages', endpoint, asked);
+  const query = useInfiniteQuery<
+    AnsweredPage,
+    ApiError,
+    InfiniteData<AnsweredPage>,
+    typeof queryKey,
+    Position
+  >({
     queryKey,
-    queryFn: async ({ pageParam: cursor, signal }) =>
-      (await send(endpoint, { params: input.params, query: { ...input.query, cursor } }, { signal }))
-        .reply as P,
-    initialPageParam: undefined,
-    getNextPageParam: ({ nextCursor }) => nextCursor,
+    queryFn: ({ client, pageParam: { cursor, after }, signal }) =>
+      fetchPage(
+        endpoint,
+        { ...asked, query: { ...asked.query, cursor } },
+        {
+          signal,
+          after,
+          meanwhile: client.getQueryData(queryKey)
+            ? undefined
+            : (page) => client.setQueryData(queryKey, { pages: [page], pageParams: [{}] }),
+        },
+      ),
+    initialPageParam: {},
+    getNextPageParam({ reply }) {
+      const page = reply as Partial<Page<unknown>> | null;
+      return page?.nextCursor ? { cursor: page.nextCursor, after: page.items?.at(-1) } : undefined;
+    },
     enabled,
     placeholderData: keepPrevious ? keepPreviousData : undefined,
   });
-  const { data } = query;
+  const answer = withdraws(query.error) ? undefined : query.data;
+  const reply = useOverlay(endpoint, answer) as Page<ItemOf<E>> | undefined;
   return {
-    items: useMemo(() => data?.pages.flatMap((page) => page.items) ?? [], [data]),
-    firstPage: data?.pages[0] as ReplyOf<E> | undefined,
-    error: data ? null : query.error,
+    items: reply?.items ?? NO_ITEMS,
+    firstPage: reply as ReplyOf<E> | undefined,
+    error: !reply || query.isFetchNextPageError ? query.error : null,
     isLoading: query.isLoading,
     isFetching: query.isFetching,
-    savedAt: null,
+    isPrevious: query.isPlaceholderData,
+    savedAt: answer ? savedAtOf(answer.pages, query.isRefetchError) : null,
     hasMore: query.hasNextPage,
     isLoadingMore: query.isFetchingNextPage,
     loadMore: () => {
-      if (query.hasNextPage && !query.isFetching) void query.fetchNextPage();
+      if (query.hasNextPage) void query.fetchNextPage({ cancelRefetch: false });
     },
     refetch: () => {
       keepFirstPage(queryKey);

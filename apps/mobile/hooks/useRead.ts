@@ -1,9 +1,9 @@
 import type { Endpoint, InputOf, ReplyOf } from '@fam/domain/api/endpoint';
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
-import { call } from '@/lib/api/call';
-import type { ApiError } from '@/lib/api/errors';
+import { ApiError } from '@/lib/api/errors';
 import type { Input } from '@/lib/api/http';
 import { readKey } from '@/lib/api/query-client';
+import { type AnsweredPage, fetchPage, savedAtOf, useOverlay, withdraws } from './useOverlay';
 
 export interface ReadOptions {
   enabled?: boolean;
@@ -12,11 +12,13 @@ export interface ReadOptions {
 }
 
 export interface ReadState {
-  /** Set only when there is nothing to show. */
+  /** Why there is nothing to show, or no further page. */
   error: ApiError | null;
   /** Nothing to show yet. */
   isLoading: boolean;
   isFetching: boolean;
+  /** With `keepPrevious`: this answers the input before. */
+  isPrevious: boolean;
   /** When the device saved this answer, in milliseconds; null when it is fresh from the server. */
   savedAt: number | null;
   refetch: () => Promise<unknown>;
@@ -26,17 +28,36 @@ export interface Read<T> extends ReadState {
   data: T | undefined;
 }
 
+const GONE = new ApiError({ code: 'not_found', message: 'This record has been deleted.' });
+
 /** One answer from the server or, offline, from the device, with unsent changes laid over it. */
 export function useRead<E extends Endpoint>(
   endpoint: E,
   input: InputOf<E>,
   { enabled, keepPrevious }: ReadOptions = {},
 ): Read<ReplyOf<E>> {
-  const { data, error, isLoading, isFetching, refetch } = useQuery<{ reply: ReplyOf<E> }, ApiError>({
+  const query = useQuery<AnsweredPage, ApiError>({
     queryKey: readKey('read', endpoint, input as Input),
-    queryFn: async ({ signal }) => ({ reply: await call(endpoint, input, { signal }) }),
+    queryFn: ({ client, queryKey, signal }) =>
+      fetchPage(endpoint, input as Input, {
+        signal,
+        meanwhile: client.getQueryData(queryKey) ? undefined : (page) => client.setQueryData(queryKey, page),
+      }),
     enabled,
     placeholderData: keepPrevious ? keepPreviousData : undefined,
   });
-  return { data: data?.reply, error: data ? null : error, isLoading, isFetching, savedAt: null, refetch };
+  const page = withdraws(query.error) ? undefined : query.data;
+  const data = useOverlay(endpoint, page) as ReplyOf<E> | undefined;
+  return {
+    data,
+    error: data ? null : page ? GONE : query.error,
+    isLoading: query.isLoading,
+    // A getter, so that the rows which read references are not all redrawn twice by each refresh.
+    get isFetching() {
+      return query.isFetching;
+    },
+    isPrevious: query.isPlaceholderData,
+    savedAt: page ? savedAtOf([page], query.isRefetchError) : null,
+    refetch: query.refetch,
+  };
 }

@@ -6,3 +6,5 @@ export const connection = createStore<{ online: boolean }>(() => ({ online: true
 export function setOnline(online: boolean): void {
   if (connection.getState().online !== online) connection.setState({ online });
 }
+
+export const isOnline = () => connection.getState().online;

@@ -16,7 +16,7 @@ export const readKey = (kind: 'read' | 'pages', endpoint: Endpoint, input: Input
 /** A list scrolled past this many pages is patched in place rather than fetched again. */
 const PAGES_REFETCHED = 4;
 
-export const isLongList = ({ queryKey, state }: Pick<Query, 'queryKey' | 'state'>) =>
+const isLongList = ({ queryKey, state }: Query) =>
   queryKey[0] === 'pages' &&
   ((state.data as InfiniteData<unknown> | undefined)?.pages.length ?? 0) > PAGES_REFETCHED;
 
@@ -26,11 +26,23 @@ export const keepFirstPage = (queryKey: readonly unknown[]) =>
     (data) => data && { pages: data.pages.slice(0, 1), pageParams: data.pageParams.slice(0, 1) },
   );
 
-/** Fetches again what is on screen, and marks the rest as stale. Downloaded files do not change. */
-export function refreshReads(): Promise<void> {
+const isRead = ({ queryKey }: Query) => queryKey[0] === 'read' || queryKey[0] === 'pages';
+
+function askedAt({ state }: Query): number {
+  const data = state.data as { asOf?: number; pages?: { asOf: number }[] } | undefined;
+  return data?.asOf ?? data?.pages?.[0]?.asOf ?? 0;
+}
+
+/** Fetches again what is on screen and marks the rest as stale, if it was asked for before a moment. */
+export function refreshReads(before = Infinity): Promise<void> {
   for (const query of queryClient.getQueryCache().findAll({ type: 'inactive', predicate: isLongList }))
     keepFirstPage(query.queryKey);
+  const isBehind = (query: Query) =>
+    before === Infinity || (askedAt(query) < before && query.state.fetchStatus === 'idle');
   return queryClient.invalidateQueries({
-    predicate: (query) => ['read', 'pages'].includes(String(query.queryKey[0])) && !isLongList(query),
+    predicate: (query) => isRead(query) && !isLongList(query) && isBehind(query),
   });
 }
+
+/** For a change of user or organization: nothing that one read may show to the next. */
+export const forgetReads = () => queryClient.clear();

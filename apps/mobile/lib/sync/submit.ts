@@ -1,9 +1,13 @@
 import type { Endpoint, InputOf, ReplyOf } from '@fam/domain/api/endpoint';
-import { call } from '@/lib/api/call';
-import { refreshReads } from '@/lib/api/query-client';
-import { newId } from '@/lib/ids';
-
-export type Submitted<Reply> = { status: 'saved'; reply: Reply } | { status: 'queued' };
+import { counted } from '@fam/domain/text';
+import { call } from '../api/call';
+import { ApiError, offlineError } from '../api/errors';
+import type { Input } from '../api/http';
+import { refreshReads } from '../api/query-client';
+import { newId } from '../ids';
+import type { Submitted } from '../outbox/replay';
+import { isQueued } from '../outbox/writes/registry';
+import { current, currentDevice } from './current';
 
 /**
  * The app's one way to write. It resolves once the server has the change, or once the device has
@@ -14,9 +18,35 @@ export async function submit<E extends Endpoint>(
   endpoint: E,
   input: InputOf<E>,
 ): Promise<Submitted<ReplyOf<E>>> {
+  const device = await currentDevice();
+  if (device && isQueued(endpoint))
+    return device.submit(endpoint, input as Input) as Promise<Submitted<ReplyOf<E>>>;
   try {
+    // It must not overtake what the user did before it, such as the request that it approves.
+    await device?.flush();
     return { status: 'saved', reply: await call(endpoint, input, { idempotencyKey: newId() }) };
+  } catch (error) {
+    if (!(error instanceof ApiError) || error.code !== 'offline') throw error;
+    const why = isQueued(endpoint) ? current.getState().withoutStore : 'This needs a connection.';
+    throw offlineError(`The server cannot be reached. ${why ?? ''}`.trim());
   } finally {
-    void refreshReads();
+    if (device) device.afterWrite();
+    else void refreshReads();
   }
+}
+
+/** Resolves once the server has every change of this device that touches or refers to a record. */
+export async function sendChangesTo(id: string): Promise<void> {
+  const device = await currentDevice();
+  await device?.flush();
+  const left =
+    device?.outbox.unsent.filter(({ effect }) => [...effect.touches, ...effect.refersTo].includes(id)) ?? [];
+  if (left.length === 0) return;
+  const changes = counted(left.length, 'change');
+  if (left.some(({ lastError, state }) => state === 'waiting' && lastError))
+    throw offlineError(`${changes} to this could not be sent yet. Check the connection and try again.`);
+  throw new ApiError({
+    code: 'wrong_state',
+    message: `${changes} to this could not be saved. Fix or discard them under More, Unsent changes.`,
+  });
 }

@@ -1,4 +1,7 @@
+import { navigationRef } from '@/app/navigation';
+import { OfflineStrip } from '@/components/sync/OfflineStrip';
+
 /** Mounted once, above the navigator, while an organization is open. */
 export function SyncHost() {
-  return null;
+  return <OfflineStrip onOpen={() => navigationRef.navigate('UnsentChanges')} />;
 }

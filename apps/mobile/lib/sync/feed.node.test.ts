@@ -1,0 +1,55 @@
+import { deleteAsset, editAsset, getAsset } from '@fam/domain/api/assets';
+import { listAssets } from '@fam/domain/api/register';
+import { expect, test, vi } from 'vitest';
+import { oneServer } from './testing/one-server';
+import { type TestDevice, testDevice } from './testing/test-device';
+
+const server = oneServer();
+
+const assetsFetched = ({ line }: TestDevice) => line.log.flatMap(({ reply }) => reply?.assets ?? []);
+
+test('a copy that is cut off resumes where it stopped, and is marked as a part until then', async () => {
+  const company = await server.company();
+  for (let n = 0; n < 9; n++) await company.addAsset();
+  const own = await testDevice(server.url, company.viewer, 2);
+  const stop = own.device.state.subscribe(() => (own.line.online = assetsFetched(own).length < 4));
+  await own.device.sync();
+  stop();
+  await own.restart();
+  expect(await own.page(listAssets, {})).toMatchObject({ asOf: 0, reply: { items: { length: 4 } } });
+
+  await own.comeBack();
+  expect(assetsFetched(own)).toHaveLength(9);
+  own.line.online = false;
+  expect((await own.read(listAssets)).items).toHaveLength(9);
+});
+
+test('a sync after one change moves one record, and a deletion reaches the copy', async () => {
+  const company = await server.company();
+  const [kept, gone] = [await company.addAsset(), await company.addAsset(), await company.addAsset()];
+  const own = await testDevice(server.url, company.viewer);
+  await own.device.sync();
+  own.line.log = [];
+  await company.manager.call(editAsset, { params: { id: kept.id }, body: { version: 1, name: 'Mill' } });
+  await own.device.sync();
+  expect(own.line.log).toMatchObject([{ reply: { assets: [{ name: 'Mill' }], references: null } }]);
+
+  await company.manager.call(deleteAsset, { params: { id: gone.id }, query: { version: 1 } });
+  await own.leave();
+  await own.restart();
+  expect((await own.read(listAssets)).items.map(({ id }) => id)).not.toContain(gone.id);
+});
+
+test("a replay after a lost reply does not hide another user's later change", async () => {
+  const company = await server.company();
+  const { id } = await company.addAsset();
+  const own = await testDevice(server.url, company.manager);
+  await own.device.sync();
+  own.line.faults.push('lose reply');
+  await own.submit(editAsset, { params: { id }, body: { version: 1, name: 'Mine' } });
+  await company.admin.call(editAsset, { params: { id }, body: { version: 2, name: 'Later' } });
+  await own.device.pull();
+  await own.leave();
+  await vi.waitFor(() => expect(own.unsent()).toEqual([]));
+  expect(await own.read(getAsset, { params: { id } })).toEqual(await company.readAsset(id));
+});
