@@ -22,7 +22,8 @@ export const ASSET_PART_VIEWS = [
       const { items, nextCursor } = listOverlay(pages, changes, {
         kind: 'reading',
         matches: ({ assetId }) => assetId === params.id,
-        placeOf: ({ id }) => [id],
+        // Readings are listed as they were logged.
+        placeOf: () => [],
         descending: true,
       });
       const earliest = items.filter(({ voidReason }) => voidReason === null).at(-1) ?? null;

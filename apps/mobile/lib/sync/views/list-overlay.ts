@@ -29,11 +29,11 @@ export function comparer<T>({
   };
 }
 
-function insertionPoint<T>(items: readonly T[], record: T, compare: (a: T, b: T) => number): number {
+function insertionPoint<T>(items: readonly T[], comesFirst: (item: T) => boolean): number {
   let [low, high] = [0, items.length];
   while (low < high) {
     const middle = (low + high) >> 1;
-    if (compare(items[middle] as T, record) <= 0) low = middle + 1;
+    if (comesFirst(items[middle] as T)) low = middle + 1;
     else high = middle;
   }
   return low;
@@ -68,8 +68,11 @@ export function listOverlay<K extends Kind>(
   const lastPage = pages.at(-1)?.reply;
   const nextCursor = lastPage?.nextCursor ?? null;
   const horizon = nextCursor === null ? undefined : lastPage?.items.at(-1);
-  for (const record of unplaced)
-    if (!horizon || compare(record, horizon) <= 0)
-      items.splice(insertionPoint(items, record, compare), 0, record);
+  for (const record of unplaced) {
+    if (horizon && compare(record, horizon) > 0) continue;
+    // Among equals the new one is the latest.
+    const comesFirst = (item: Records[K]) => compare(item, record) < (listing.descending ? 0 : 1);
+    items.splice(insertionPoint(items, comesFirst), 0, record);
+  }
   return { items, nextCursor };
 }
