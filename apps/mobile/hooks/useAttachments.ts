@@ -8,7 +8,7 @@ import {
 } from '@fam/domain/attachments/attachment';
 import { LIMITS } from '@fam/domain/limits';
 import { refuseAny } from '@fam/domain/refusal';
-import { downsize, type PhotoSource, pickPhotos } from '@/lib/attachments/photos';
+import { type PhotoSource, pickPhotos } from '@/lib/attachments/photos';
 import { PDF } from '@/lib/documents/document';
 import { pickFile } from '@/lib/files/pick-file';
 import { newId } from '@/lib/ids';
@@ -34,11 +34,8 @@ export function useAttachments(asset: Asset) {
     ...read,
     items,
     isFull: room <= 0,
-    /** One at a time, so that only one full-size picture is in memory and the order is the user's. */
-    addPhotos: async (source: PhotoSource) => {
-      for (const [index, picked] of (await pickPhotos(source, room)).entries())
-        await add(await downsize(picked), items.length + index);
-    },
+    addPhotos: (source: PhotoSource) =>
+      pickPhotos(source, room, (photo, index) => add(photo, items.length + index)),
     addDocument: async () => {
       const file = await pickFile(PDF, LIMITS.attachmentBytes);
       if (file) await add(attachmentOf(file), items.length);

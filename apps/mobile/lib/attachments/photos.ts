@@ -3,6 +3,7 @@ import { LIMITS } from '@fam/domain/limits';
 import { Refusal } from '@fam/domain/refusal';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import * as ImagePicker from 'expo-image-picker';
+import { discardCopy } from '../files/cached-copy';
 
 export type PhotoSource = 'camera' | 'library';
 
@@ -10,10 +11,10 @@ export type PhotoSource = 'camera' | 'library';
 const PHOTO_SIDE = 1600;
 const THUMBNAIL_SIDE = 256;
 
-async function jpegWithin(uri: string, longestSide: number, size: { width: number; height: number }) {
+async function jpegWithin(longestSide: number, { uri, width, height }: ImagePicker.ImagePickerAsset) {
   const context = ImageManipulator.manipulate(uri);
-  if (Math.max(size.width, size.height) > longestSide)
-    context.resize(size.width >= size.height ? { width: longestSide } : { height: longestSide });
+  if (Math.max(width, height) > longestSide)
+    context.resize(width >= height ? { width: longestSide } : { height: longestSide });
   const image = await context.renderAsync();
   try {
     return await image.saveAsync({ format: SaveFormat.JPEG, compress: 0.75, base64: true });
@@ -25,31 +26,42 @@ async function jpegWithin(uri: string, longestSide: number, size: { width: numbe
 }
 
 /** Encoding the photo anew also drops its metadata, such as where it was taken. */
-export async function downsize(picked: ImagePicker.ImagePickerAsset): Promise<NewAttachment> {
-  const stem = (picked.fileName ?? 'Photo').replace(/\.\w+$/, '').slice(0, LIMITS.nameLength - 4);
+async function downsize(picked: ImagePicker.ImagePickerAsset): Promise<NewAttachment> {
+  const fileName = picked.fileName ?? 'Photo';
+  const stem = fileName.replace(/\.\w+$/, '').slice(0, LIMITS.nameLength - '.jpg'.length);
   try {
-    const photo = await jpegWithin(picked.uri, PHOTO_SIDE, picked);
-    const thumbnail = await jpegWithin(photo.uri, THUMBNAIL_SIDE, photo);
+    const photo = await jpegWithin(PHOTO_SIDE, picked);
+    const thumbnail = await jpegWithin(THUMBNAIL_SIDE, photo).finally(() => discardCopy(photo.uri));
+    discardCopy(thumbnail.uri);
     return { name: `${stem}.jpg`, data: photo.base64 ?? '', thumbnail: thumbnail.base64 };
   } catch {
-    throw new Refusal(
-      'invalid',
-      `${picked.fileName ?? 'The photo'} is not a picture that this device can read.`,
-    );
+    throw new Refusal('invalid', `${fileName} is not a picture that this device can read.`);
   }
 }
 
-/** What the user took or chose; nothing if they cancelled. */
-export async function pickPhotos(source: PhotoSource, most: number): Promise<ImagePicker.ImagePickerAsset[]> {
+async function launch(source: PhotoSource, selectionLimit: number) {
   if (source === 'library') {
-    const options = { allowsMultipleSelection: true, orderedSelection: true, selectionLimit: most };
-    return (await ImagePicker.launchImageLibraryAsync({ mediaTypes: 'images', ...options })).assets ?? [];
+    const options = { allowsMultipleSelection: true, orderedSelection: true, selectionLimit };
+    return ImagePicker.launchImageLibraryAsync({ mediaTypes: 'images', ...options });
   }
   if (!(await ImagePicker.requestCameraPermissionsAsync()).granted)
     throw new Refusal(
       'forbidden',
       "The camera is not allowed. Allow it in this device's settings, or choose a photo.",
     );
-  const options = { cameraType: ImagePicker.CameraType.back };
-  return (await ImagePicker.launchCameraAsync({ mediaTypes: 'images', ...options })).assets ?? [];
+  return ImagePicker.launchCameraAsync({ mediaTypes: 'images', cameraType: ImagePicker.CameraType.back });
+}
+
+/** What the user takes or chooses, downsized one at a time, so that only one large picture is in memory. */
+export async function pickPhotos(
+  source: PhotoSource,
+  most: number,
+  onPhoto: (photo: NewAttachment, index: number) => Promise<void>,
+): Promise<void> {
+  const picked = (await launch(source, most)).assets ?? [];
+  try {
+    for (const [index, original] of picked.entries()) await onPhoto(await downsize(original), index);
+  } finally {
+    for (const { uri } of picked) discardCopy(uri);
+  }
 }

@@ -1,2 +1,4 @@
 export const CameraView = 'CameraView';
-export const useCameraPermissions = () => [{ granted: true, canAskAgain: true }, jest.fn()];
+export const Camera = {
+  requestCameraPermissionsAsync: jest.fn(async () => ({ granted: true, canAskAgain: true })),
+};
