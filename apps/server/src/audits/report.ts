@@ -43,6 +43,10 @@ export async function auditReport(scope: Scope, auditId: string | undefined): Pr
   }
 
   return {
+    heading: {
+      period: { from: null, to: dayOf(audit.closedAt) ?? scope.books.today },
+      scope: [`Audit: ${audit.name}`],
+    },
     columns: COLUMNS,
     batches: batches(),
     groups: { keyOf: (line) => line.result, labelOf: (result) => RESULT_LABELS[result as LineResult] },
@@ -54,7 +58,6 @@ export async function auditReport(scope: Scope, auditId: string | undefined): Pr
       countFigure('Unexpected', counts.unexpected),
     ],
     facts: [
-      { label: 'Audit', type: 'text', value: audit.name },
       { label: 'Locations', type: 'text', value: audit.locations.join(', ') },
       { label: 'Opened', type: 'date', value: dayOf(audit.startedAt) },
       audit.closedAt

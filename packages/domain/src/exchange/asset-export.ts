@@ -36,10 +36,12 @@ function figuresOf(asset: Asset, { currency, today }: Books) {
   };
 }
 
-type Exported = Omit<Asset, 'status' | 'revisions'> & Placement & ReturnType<typeof figuresOf>;
+type Derived = Placement & ReturnType<typeof figuresOf>;
+type StoredField = Exclude<keyof Asset, 'revisions'>;
+type Field = keyof Derived | StoredField;
 
-const column = (field: keyof Exported, type: CellType, label: string) => ({ field, type, label });
-const imported = (field: ImportField & keyof Exported, type: CellType = 'text') =>
+const column = (field: Field, type: CellType, label: string) => ({ field, type, label });
+const imported = (field: ImportField & Field, type: CellType = 'text') =>
   column(field, type, IMPORT_FIELDS[field].label);
 
 export const ASSET_EXPORT_COLUMNS = [
@@ -72,6 +74,8 @@ export const ASSET_EXPORT_COLUMNS = [
 ];
 
 export function assetExportCells(asset: Asset, placement: Placement, books: Books): Cell[] {
-  const exported: Exported = { ...asset, ...placement, ...figuresOf(asset, books) };
-  return ASSET_EXPORT_COLUMNS.map(({ field }) => exported[field]);
+  const derived: Derived = Object.assign(figuresOf(asset, books), placement);
+  return ASSET_EXPORT_COLUMNS.map(({ field }) =>
+    field in derived ? derived[field as keyof Derived] : asset[field as StoredField],
+  );
 }

@@ -45,6 +45,8 @@ export class ImportLists {
   private readonly paths = new Map<string, Entry<Location>>();
   /** Existing locations by each ending of their path, so that `Room 12` finds `Plant › Room 12`. */
   private readonly endings = new Map<string, Entry<Location>[]>();
+  /** By the path as the file spells it: a file repeats a few of them thousands of times. */
+  private readonly locationIds = new Map<string, string>();
 
   constructor(
     lists: Lists,
@@ -73,7 +75,7 @@ export class ImportLists {
     return [
       ...archivedProblems('category', this.categories.get(identityKey(category))),
       ...archivedProblems('department', this.departments.get(identityKey(department))),
-      ...this.locationProblems(location),
+      ...(this.locationIds.has(location) ? [] : this.locationProblems(location)),
     ];
   }
 
@@ -83,7 +85,9 @@ export class ImportLists {
       defaultLifeMonths,
     });
     const departmentId = this.entry(this.departments, this.added.departments, department, department, {});
-    return { categoryId, departmentId, locationId: this.locationId(location) };
+    const locationId = this.locationIds.get(location) ?? this.locationId(location);
+    this.locationIds.set(location, locationId);
+    return { categoryId, departmentId, locationId };
   }
 
   private entry<Extra>(

@@ -36,7 +36,7 @@ export const tagsIn = (drafts: readonly unknown[]): string[] =>
 
 function parse(draft: unknown, position: number): ImportRow | RowError {
   const { data, error } = importRow.safeParse(draft);
-  if (data) return { ...data, row: data.row ?? position };
+  if (data) return Object.assign(data, { row: data.row ?? position });
   const problems = error.issues.map((issue) =>
     issue.code === 'unrecognized_keys'
       ? { field: issue.keys[0] ?? 'row', message: `An asset has no field "${issue.keys[0]}".` }
@@ -78,27 +78,24 @@ export function planImport(drafts: readonly unknown[], register: Register): Impo
     const { row, category, location, department, ...fields } = parsed;
     const key = identityKey(fields.tag);
     const usefulLifeMonths = lifeOf(parsed);
+    // Assigning is several times faster than spreading, and this runs for thousands of rows.
+    const terms = usefulLifeMonths === undefined ? null : Object.assign(fields, { usefulLifeMonths });
     const problems = [
       ...problemIf(register.takenTags.has(key), 'tag', `Tag "${fields.tag}" is already in the register.`),
       ...problemIf(rowOfTag.has(key), 'tag', `Tag "${fields.tag}" repeats row ${rowOfTag.get(key)}.`),
-      ...(usefulLifeMonths ? newAssetProblems({ ...fields, usefulLifeMonths }, books) : [noLife(parsed)]),
+      ...(terms ? newAssetProblems(terms, books) : [noLife(parsed)]),
       ...lists.problemsOf(parsed),
     ];
-    if (problems.length > 0 || !usefulLifeMonths) {
+    if (problems.length > 0 || !terms) {
       errors.push(rowErrorOf(row, problems));
       continue;
     }
     rowOfTag.set(key, row);
     totalCost.add(toMinor(fields.cost, books.currency));
-    accepted.push({
-      row: {
-        ...parsed,
-        cost: canonical(fields.cost),
-        salvageValue: canonical(fields.salvageValue),
-        openingBookValue: fields.openingBookValue && canonical(fields.openingBookValue),
-      },
-      asset: { ...fields, usefulLifeMonths, ...lists.idsOf(parsed, usefulLifeMonths) },
-    });
+    parsed.cost = canonical(fields.cost);
+    parsed.salvageValue = canonical(fields.salvageValue);
+    parsed.openingBookValue &&= canonical(parsed.openingBookValue);
+    accepted.push({ row: parsed, asset: Object.assign(terms, lists.idsOf(parsed, terms.usefulLifeMonths)) });
   }
   const { added, addedPaths } = lists;
   return { accepted, errors, totalCost: toDecimal(totalCost.total, books.currency), added, addedPaths };
