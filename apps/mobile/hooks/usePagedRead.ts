@@ -50,7 +50,7 @@ export function usePagedRead<E extends Endpoint>(
           after,
           meanwhile: client.getQueryData(queryKey)
             ? undefined
-            : (page) => client.setQueryData(queryKey, { pages: [page], pageParams: [{}] }),
+            : (page) => client.setQueryData(queryKey, { pages: [page], pageParams: [{}] }, { updatedAt: 0 }),
         },
       ),
     initialPageParam: {},

@@ -41,7 +41,9 @@ export function useRead<E extends Endpoint>(
     queryFn: ({ client, queryKey, signal }) =>
       fetchPage(endpoint, input as Input, {
         signal,
-        meanwhile: client.getQueryData(queryKey) ? undefined : (page) => client.setQueryData(queryKey, page),
+        meanwhile: client.getQueryData(queryKey)
+          ? undefined
+          : (page) => client.setQueryData(queryKey, page, { updatedAt: 0 }),
       }),
     enabled,
     placeholderData: keepPrevious ? keepPreviousData : undefined,

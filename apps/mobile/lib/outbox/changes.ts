@@ -79,7 +79,9 @@ export class Changes {
   constructor(changes: readonly TimedChange[] = []) {
     for (const change of changes) {
       const byKey = this.byKind.get(change.kind) ?? new Map<string, TimedChange[]>();
-      this.byKind.set(change.kind, byKey.set(change.key, [...(byKey.get(change.key) ?? []), change]));
+      const earlier = byKey.get(change.key);
+      if (earlier) earlier.push(change);
+      else this.byKind.set(change.kind, byKey.set(change.key, [change]));
     }
   }
 

@@ -9,6 +9,9 @@ const keyName = (name: string) => `store-key.${name}`;
 /** Resolves once this copy of the app may use the stores. A phone runs only one. */
 export const claimStores = (): Promise<void> => Promise.resolve();
 
+/** A phone never clears an app's documents by itself. */
+export function protectStores(): void {}
+
 /** Opens a store encrypted by SQLCipher, under a random key that only this device's secure storage holds. */
 export async function openStore(name: string): Promise<Connection> {
   let key = secureStorage.getItem(keyName(name));

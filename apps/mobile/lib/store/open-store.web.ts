@@ -19,12 +19,21 @@ let claim: Promise<void> | undefined;
 /** SQLite's files can be open in one tab only. This resolves when it is this tab's turn, which lasts until it closes. */
 export const claimStores = (): Promise<void> =>
   (claim ??= (async () => {
+    if (!isSecureContext) throw new Error('A browser keeps data offline only for an https address.');
     await new Promise((granted, refused) => {
       navigator.locks.request('device-stores', () => new Promise(() => granted(undefined))).catch(refused);
     });
     // A closed page's worker lets go of the files a moment after the lock, and SQLite gets only one try at them.
     while (await filesAreHeld()) await new Promise((resolve) => setTimeout(resolve, RETRY_MS));
   })());
+
+let asked = false;
+
+/** Asks the browser not to clear the stores when the disk runs low. Firefox asks the user, so it waits for a reason. */
+export function protectStores(): void {
+  if (!asked) void navigator.storage.persist();
+  asked = true;
+}
 
 /** A browser has no key store, so the data is as private as the browser's profile. */
 export const openStore = connect;

@@ -9,7 +9,7 @@ import { newId } from '../ids';
 import { type Session, useSessionStore } from '../session';
 import { condemn, deleteCondemned, enter, noteUnsent, unsentOf } from '../store/catalogue';
 import { oneAtATime } from '../store/database';
-import { claimStores, openStore } from '../store/open-store';
+import { claimStores, openStore, protectStores } from '../store/open-store';
 import { Device, type DeviceState } from './device';
 import { whenIdle } from './foreground';
 
@@ -24,23 +24,20 @@ export const current = createStore<Current>(() => ({ device: null, withoutStore:
 
 /** After a reload, the page before holds the files for a moment longer. */
 const CLAIM_PATIENCE_MS = 1_500;
+/** In a browser, SQLite itself may still have to be downloaded. */
+const OPEN_PATIENCE_MS = 10_000;
 const IN_ANOTHER_TAB = 'Another tab holds the offline copy. Use that tab, or close it.';
+const NOT_OPENING = 'The offline copy has not opened. Reload when you have a connection.';
 
 const inTurn = oneAtATime();
 let opening: Promise<Device | null> = Promise.resolve(null);
-let stopFollowing = () => {};
+let close = async () => {};
+let attempts = 0;
+let hasClaim = false;
 let openFor: string | undefined;
 
 /** The open organization's device, once it has opened; null where there is none. */
 export const currentDevice = () => opening;
-
-const claimedSoon = () =>
-  new Promise<boolean>((resolve, reject) => {
-    const timer = setTimeout(() => resolve(false), CLAIM_PATIENCE_MS);
-    claimStores()
-      .then(() => resolve(true), reject)
-      .finally(() => clearTimeout(timer));
-  });
 
 async function open(opened: Membership, userId: string): Promise<Device> {
   await enter(opened.id, userId);
@@ -57,18 +54,24 @@ async function open(opened: Membership, userId: string): Promise<Device> {
     newId,
     onStale: (before) => void refreshReads(before),
   });
+  close = () => device.close();
+  return device;
+}
+
+/** Shows a device to the screens for as long as it is the one asked for, and sets it to work. */
+function adopt(device: Device, isWanted: () => boolean): void {
   let noted: number | undefined;
   const publish = (state: DeviceState) => {
-    if (noted !== state.unsent.length) noteUnsent(opened.id, (noted = state.unsent.length));
-    current.setState({ ...state, device, withoutStore: null });
+    if (noted !== state.unsent.length) noteUnsent(state.known.member.id, (noted = state.unsent.length));
+    if (noted > 0) protectStores();
+    if (isWanted()) current.setState({ ...state, device, withoutStore: null });
   };
   publish(device.state.getState());
-  stopFollowing = device.state.subscribe(publish);
+  device.state.subscribe(publish);
   void device
     .flush()
     .then(whenIdle)
     .then(() => device.pull());
-  return device;
 }
 
 /** Closes what is open, deletes what was signed out of, and opens the session's store. */
@@ -77,27 +80,48 @@ function reopen({
   user,
   membership,
 }: Pick<Session, 'token' | 'user' | 'membership'>): Promise<Device | null> {
-  const { device: closing } = current.getState();
+  const attempt = ++attempts;
+  const isWanted = () => attempt === attempts;
   current.setState({ device: null, withoutStore: null }, true);
-  const before = opening;
-  const attempt: Promise<Device | null> = inTurn(async () => {
-    const previous = closing ?? (await before);
-    stopFollowing();
-    current.setState({ device: null, withoutStore: null }, true);
-    await previous?.close();
-    if (!(await claimedSoon())) {
-      void claimStores().then(async () => {
-        if (opening === attempt && (await reopen({ token, user, membership }))) await refreshReads();
-      });
-      throw new Error(IN_ANOTHER_TAB);
-    }
-    await deleteCondemned();
-    return token && user && membership ? open(membership, user.id) : null;
-  }).catch((error: unknown) => {
-    current.setState({ withoutStore: messageOf(error) });
-    return null;
-  });
-  return (opening = attempt);
+
+  return (opening = new Promise((resolve) => {
+    // The app goes on without the store, and takes it up if it opens after all.
+    const goOnWithout = (withoutStore: string) => {
+      if (isWanted()) current.setState({ withoutStore });
+      resolve(null);
+    };
+    let timer = setTimeout(
+      goOnWithout,
+      hasClaim ? OPEN_PATIENCE_MS : CLAIM_PATIENCE_MS,
+      hasClaim ? NOT_OPENING : IN_ANOTHER_TAB,
+    );
+    inTurn(async () => {
+      await close();
+      close = async () => {};
+      await claimStores();
+      hasClaim = true;
+      clearTimeout(timer);
+      timer = setTimeout(goOnWithout, OPEN_PATIENCE_MS, NOT_OPENING);
+      await deleteCondemned();
+      if (!isWanted() || !token || !user || !membership) return resolve(null);
+
+      const device = await open(membership, user.id);
+      const late = current.getState().withoutStore !== null;
+      adopt(device, isWanted);
+      resolve(isWanted() ? device : null);
+      if (!late || !isWanted()) return;
+      opening = Promise.resolve(device);
+      void refreshReads();
+    })
+      .catch((error: unknown) => goOnWithout(messageOf(error)))
+      .finally(() => clearTimeout(timer));
+  }));
+}
+
+/** Tries again to open a store that would not, as the cause may have been the connection. */
+export function reopenIfFailed(): void {
+  const { withoutStore } = current.getState();
+  if (withoutStore && hasClaim) void reopen(useSessionStore.getState()).then(() => refreshReads());
 }
 
 function follow(session: Session, before?: Session): void {

@@ -105,8 +105,9 @@ async function read(
   }
 
   let waiting = true;
+  // A part of an answer would pass for the whole, as nothing on screen says that it is from the device.
   const show = (reading: Reading | undefined) =>
-    waiting && reading && meanwhile?.({ ...reading, saved: false });
+    waiting && reading?.asOf && meanwhile?.({ ...reading, saved: false });
   const timer = meanwhile && setTimeout(() => void stored().then(show, () => undefined), MEANWHILE_MS);
   try {
     return await fromServer(sources, endpoint, input, signal);

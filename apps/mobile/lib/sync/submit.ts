@@ -1,6 +1,7 @@
 import type { Endpoint, InputOf, ReplyOf } from '@fam/domain/api/endpoint';
 import { counted } from '@fam/domain/text';
 import { call } from '../api/call';
+import { isOnline } from '../api/connection';
 import { ApiError, offlineError } from '../api/errors';
 import type { Input } from '../api/http';
 import { refreshReads } from '../api/query-client';
@@ -23,7 +24,7 @@ export async function submit<E extends Endpoint>(
     return device.submit(endpoint, input as Input) as Promise<Submitted<ReplyOf<E>>>;
   try {
     // It must not overtake what the user did before it, such as the request that it approves.
-    await device?.flush();
+    if (isOnline()) await device?.flush();
     return { status: 'saved', reply: await call(endpoint, input, { idempotencyKey: newId() }) };
   } catch (error) {
     if (!(error instanceof ApiError) || error.code !== 'offline') throw error;

@@ -4,7 +4,7 @@ import { AppState } from 'react-native';
 import { connection, isOnline, setOnline } from '../api/connection';
 import { isReachable } from '../api/http';
 import { refreshReads } from '../api/query-client';
-import { current } from './current';
+import { current, reopenIfFailed } from './current';
 
 const PULL_EVERY_MS = 30_000;
 const PROBE_EVERY_MS = 5_000;
@@ -35,6 +35,7 @@ export function watchConnection(serverUrl: string): () => void {
   });
 
   const stopOnline = connection.subscribe(({ online }) => {
+    if (online) reopenIfFailed();
     if (online) void current.getState().device?.sync();
     void refreshReads();
   });
