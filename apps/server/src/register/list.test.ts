@@ -1,5 +1,6 @@
 import { deleteAsset, editAsset } from '@fam/domain/api/assets';
 import { assetTotals, listAssets, locationTotals } from '@fam/domain/api/register';
+import { createLocation, editLocation } from '@fam/domain/api/references';
 import { SORTS } from '@fam/domain/register/keys';
 import { LIST_ASSETS, LIST_CASES, LIST_REFERENCES } from '@fam/domain/testing/list-cases';
 import { beforeAll, describe, expect, test } from 'vitest';
@@ -68,6 +69,17 @@ describeServer('the asset list', (server) => {
     expect([await search('lathe'), await search('press')]).toEqual([[mistaken.tag], [kept.tag]]);
     await company.manager.call(deleteAsset, { params: mistaken, query: { version: 1 } });
     expect(await search('lathe')).toEqual([]);
+  });
+
+  test('follows a location that is moved in the tree', async () => {
+    const company = await server.company();
+    const site = await company.admin.call(createLocation, { body: { name: 'Site' } });
+    await company.addAsset();
+    const count = async () =>
+      (await company.viewer.call(assetTotals, { query: { locationId: site.id } })).count;
+    expect(await count()).toBe(0);
+    await company.admin.call(editLocation, { params: company.location, body: { parentId: site.id } });
+    expect(await count()).toBe(1);
   });
 
   test.each(SORTS)(

@@ -4,8 +4,10 @@ import { findOwned } from '../db/owned';
 import type { Route } from '../http/route';
 import type { Scope } from '../scope';
 import type { Services } from '../services';
+import type { AssetRows } from './memory/asset-rows';
 import { RegisterIndexes } from './memory/indexes';
-import { loadTree } from './names';
+import type { RegisterView } from './memory/register-index';
+import { loadTree, type Tree } from './names';
 import type { Register } from './selection';
 
 const indexesByServer = new WeakMap<Services, RegisterIndexes>();
@@ -43,6 +45,18 @@ async function checkFilter(scope: Scope, filter: AssetFilter): Promise<void> {
   }
 }
 
+const trees = new WeakMap<AssetRows, { referencesSeq: number; tree: Tree }>();
+
+/** Reading a large tree takes longer than the rest of a page, so it is kept for as long as the index is. */
+async function treeOf(scope: Scope, { rows }: RegisterView): Promise<Tree> {
+  const { referencesSeq } = scope.org;
+  const kept = trees.get(rows);
+  if (kept && kept.referencesSeq >= referencesSeq) return kept.tree;
+  const tree = await loadTree(scope);
+  trees.set(rows, { referencesSeq, tree });
+  return tree;
+}
+
 /** The caller's register with every write committed before their request, ready for this filter. */
 export async function openRegister(scope: Scope, filter: AssetFilter = {}): Promise<Register> {
   await checkFilter(scope, filter);
@@ -50,6 +64,6 @@ export async function openRegister(scope: Scope, filter: AssetFilter = {}): Prom
   return {
     ...view,
     today: scope.books.today,
-    tree: filter.locationId ? await loadTree(scope) : new LocationTree([]),
+    tree: filter.locationId ? await treeOf(scope, view) : new LocationTree([]),
   };
 }

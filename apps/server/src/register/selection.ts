@@ -6,7 +6,8 @@ import { searchWords } from '@fam/domain/register/keys';
 import { AGE_BANDS, ageBandAt, NEEDS_ATTENTION } from '@fam/domain/register/standing';
 import type { Period } from '@fam/domain/reports/periods';
 import { identityKey } from '@fam/domain/text';
-import { type AssetRows, PRESENT } from './memory/asset-rows';
+import { PRESENT } from './memory/asset-rows';
+import type { TextColumn } from './memory/text-column';
 import { inSlices } from './memory/slices';
 import type { RegisterView } from './memory/register-index';
 
@@ -50,10 +51,15 @@ const keepIf =
     for (let row = from; row < to; row++) if (marks[row] === 1 && !test(row)) marks[row] = 0;
   };
 
-const keepTag = ({ tagKeys }: AssetRows, key: string): Sieve[] => [
-  keepIf((row) => tagKeys.lengthOf(row) === Buffer.byteLength(key)),
-  (marks, from, to) => tagKeys.keepContaining(key, marks, from, to),
-];
+const keepContaining = (texts: TextColumn, word: string): Sieve => {
+  const bytes = Buffer.from(word);
+  return (marks, from, to) => texts.keepContaining(bytes, marks, from, to);
+};
+
+function keepEqualText(texts: TextColumn, text: string): Sieve[] {
+  const length = Buffer.byteLength(text);
+  return [keepIf((row) => texts.lengthOf(row) === length), keepContaining(texts, text)];
+}
 
 /** Cheapest first, so that the dearer ones see fewer rows. */
 function sievesOf(
@@ -77,9 +83,9 @@ function sievesOf(
     const band = AGE_BANDS.indexOf(age);
     sieves.push(keepIf((row) => ageBandAt(monthsElapsed(purchased[row]!, day)) === band));
   }
-  if (tag !== undefined) sieves.push(...keepTag(rows, identityKey(tag)));
+  if (tag !== undefined) sieves.push(...keepEqualText(rows.tagKeys, identityKey(tag)));
   for (const word of searchWords(filter.q ?? '').sort((a, b) => b.length - a.length))
-    sieves.push((marks, from, to) => rows.searchTexts.keepContaining(word, marks, from, to));
+    sieves.push(keepContaining(rows.searchTexts, word));
   if (attention) {
     const needsIt = NEEDS_ATTENTION[attention];
     sieves.push(keepIf((row) => needsIt(rows.standingOn(row, day))));
@@ -98,6 +104,19 @@ async function sift({ live }: Register, sieves: Sieve[]): Promise<Uint8Array> {
 
 /** Marks the rows that a filter matches. The list, its totals and every report select their assets here. */
 export const select = (register: Register, filter: AssetFilter) => sift(register, sievesOf(register, filter));
+
+/** The same for a few rows, in the order given: the first `limit` of them that the filter matches. */
+export function selectAmong(register: Register, filter: AssetFilter, candidates: Int32Array, limit: number) {
+  const sieves = sievesOf(register, filter);
+  const marks = new Uint8Array(register.live.length);
+  const matches: number[] = [];
+  for (const row of candidates) {
+    marks[row] = 1;
+    for (const sieve of sieves) if (marks[row] === 1) sieve(marks, row, row + 1);
+    if (marks[row] === 1 && matches.push(row) === limit) break;
+  }
+  return matches;
+}
 
 /** Marks the assets that lay in a scope on a day, held or not. */
 export const selectPlaced = (register: Register, scope: Scope, day: Day) =>

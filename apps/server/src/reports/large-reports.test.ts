@@ -32,6 +32,11 @@ describeServer('a register of several batches', (server) => {
     ]);
   });
 
+  test('finds matches that lie far down the order, by sifting', async () => {
+    const listed = await allPages(company.viewer, listAssets, { q: 'thing t-049', sort: 'cost', limit: 30 });
+    expect(listed.map(({ tag }) => tag)).toEqual(Array.from({ length: 100 }, (_, n) => `T-0${4900 + n}`));
+  });
+
   test('is printed whole up to the limit, and as subtotals alone past it', async () => {
     const print = () => company.viewer.call(table, { query: { rows: 'print' } });
     expect((await print()).rows).toHaveLength(LIMITS.pdfRows);

@@ -21,6 +21,8 @@ export type RawFigure = Omit<Figure, 'value'> & { value: Value };
 export interface Report<T> {
   columns: ReportColumn<T>[];
   batches: AsyncIterable<Iterable<T>> | Iterable<Iterable<T>>;
+  /** Loads what no summed column needs, for just the items that are written out. */
+  complete?(items: T[]): Promise<void>;
   headline(totals: Totals<T>): RawFigure[];
   facts?: RawFigure[];
   /** Where these differ from the query's or the registry's, as for a report on one record. */
@@ -80,7 +82,7 @@ export async function tabulate<T>(
   const { columns, groups: grouping } = report;
   const summed = columns.filter((column) => column.summed);
   const groups: Group<T>[] = [];
-  const rows: Row[] = [];
+  const shown: T[] = [];
   let group: Group<T> | undefined;
   let rowCount = 0;
   for await (const batch of report.batches)
@@ -88,9 +90,9 @@ export async function tabulate<T>(
       const key = grouping?.keyOf(item);
       if (group?.key !== (key ?? '')) groups.push((group = new Group(key ?? '', summed)));
       group.add(item);
-      if (rowCount++ >= window.offset && rows.length < window.limit)
-        rows.push({ cells: cellsOf(columns, item, currency), group: key, link: report.linkOf?.(item) });
+      if (rowCount++ >= window.offset && shown.length < window.limit) shown.push(item);
     }
+  await report.complete?.(shown);
 
   const sumOf = (column: ReportColumn<T>) => groups.reduce((sum, one) => sum + one.sumOf(column), 0n);
   const sumCells = (sum: typeof sumOf) =>
@@ -100,7 +102,11 @@ export async function tabulate<T>(
     headline: report.headline({ rowCount, sumOf }).map(figureOf),
     facts: (report.facts ?? []).map(figureOf),
     columns: columns.map(({ value: _, ...column }) => column),
-    rows,
+    rows: shown.map((item) => ({
+      cells: cellsOf(columns, item, currency),
+      group: grouping?.keyOf(item),
+      link: report.linkOf?.(item),
+    })),
     rowCount,
     subtotals: grouping
       ? groups.map((one) => ({
@@ -115,13 +121,19 @@ export async function tabulate<T>(
 }
 
 /** The CSV, a batch at a time: one header, one line for each item, and no totals. */
-export async function* csvOf<T>(report: Pick<Report<T>, 'columns' | 'batches'>, currency: string) {
+export async function* csvOf<T>(
+  report: Pick<Report<T>, 'columns' | 'batches' | 'complete'>,
+  currency: string,
+) {
   yield csvHeader(report.columns);
-  for await (const batch of report.batches)
+  for await (const batch of report.batches) {
+    const items = [...batch];
+    await report.complete?.(items);
     yield csvLines(
       report.columns,
-      Array.from(batch, (item) => cellsOf(report.columns, item, currency)),
+      items.map((item) => cellsOf(report.columns, item, currency)),
     );
+  }
 }
 
 type Traits = Pick<Column, 'role' | 'section' | 'summed'>;

@@ -3,6 +3,7 @@ import { parseSort, searchText, sortKeysOf, SORTS } from '@fam/domain/register/k
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { AssetRows } from './asset-rows';
+import { inSlices } from './slices';
 import { SortedRows } from './sorted-rows';
 import { BLOCK_ROWS } from './text-column';
 
@@ -72,9 +73,10 @@ describe('the columns of the index', () => {
 
   it.each(['a', 'ab', '旋😀', '1a', '00', 'z-'])(
     'find "%s" where plain search does, and never across two rows',
-    (text) => {
+    async (text) => {
       const marks = Uint8Array.from(assets, (_, row) => Number(row % 5 !== 0));
-      filled().searchTexts.keepContaining(text, marks, 0, COUNT);
+      const { searchTexts } = filled();
+      await inSlices(COUNT, (from, to) => searchTexts.keepContaining(Buffer.from(text), marks, from, to));
       expect([...marks]).toEqual(
         assets.map((asset, row) => Number(row % 5 !== 0 && searchText(asset).includes(text))),
       );
@@ -98,7 +100,10 @@ describe('the columns of the index', () => {
     const paged = [];
     while (paged.length < COUNT)
       paged.push(
-        ...sorted.take(marks, 997, descending, paged.length ? sorted.positionOf(paged.at(-1)) : undefined),
+        ...sorted.take(marks, 997, {
+          descending,
+          after: paged.length ? sorted.positionOf(paged.at(-1)) : undefined,
+        }),
       );
     expect(paged).toEqual(descending ? expected.reverse() : expected);
   });

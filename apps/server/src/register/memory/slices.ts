@@ -13,7 +13,7 @@ export function pacer(): () => Promise<void> | undefined {
   return () => (performance.now() - turnStart > TURN_MS ? rest() : undefined);
 }
 
-/** Works through rows 0 up to `count` without holding the event loop. */
+/** Works through rows 0 up to `count` a block at a time, without holding the event loop. */
 export async function inSlices(count: number, work: (from: number, to: number) => void): Promise<void> {
   const pause = pacer();
   for (let from = 0; from < count; from += BLOCK_ROWS) {

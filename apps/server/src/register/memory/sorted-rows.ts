@@ -6,6 +6,11 @@ import { pacer } from './slices';
 /** A place in an order that outlasts the row it was read from: the sort's key, then the tag key. */
 export type Position = readonly [key: string | number, tagKey: string];
 
+export interface Direction {
+  descending?: boolean;
+  after?: Position;
+}
+
 interface Key {
   of(row: number): string | number;
   compare(a: number, b: number): number;
@@ -56,7 +61,7 @@ export class SortedRows {
   }
 
   /** The first `limit` marked rows that come after a position. */
-  take(marks: Uint8Array, limit: number, descending = false, after?: Position): Int32Array {
+  take(marks: Uint8Array, limit: number, { descending, after }: Direction = {}): Int32Array {
     const { row: order } = this.order.of;
     const { length } = this.order;
     let at = descending ? length - 1 : 0;

@@ -44,25 +44,18 @@ export class TextColumn {
     return lengthA - lengthB;
   }
 
-  /** Clears the mark of each row from `from` up to `to` whose text lacks `word`. */
-  keepContaining(word: string, marks: Uint8Array, from: number, to: number): void {
+  /** Clears the mark of each row whose text lacks `word`, in a range of rows that lies within one block. */
+  keepContaining(word: Buffer, marks: Uint8Array, from: number, to: number): void {
     const { end } = this.offsets.of;
-    // As Latin-1 each byte is one character, and a string's search costs far less per call than a Buffer's.
-    const needle = Buffer.from(word).toString('latin1');
-    let text = '';
-    let block = -1;
+    const text = this.blocks[from >> BLOCK_BITS]!.subarray(0, end[to - 1]);
+    // One search runs on through every row that lacks the word.
     let hit = -1;
     for (let row = from; row < to; row++) {
       if (marks[row] === 0) continue;
-      if (row >> BLOCK_BITS !== block) {
-        block = row >> BLOCK_BITS;
-        text = this.blocks[block]!.toString('latin1', 0, end[Math.min(to, (block + 1) * BLOCK_ROWS) - 1]);
-        hit = -1;
-      }
       const start = this.startOf(row);
-      if (hit < start) hit = text.indexOf(needle, start);
+      if (hit < start) hit = text.indexOf(word, start);
       if (hit < 0) hit = text.length;
-      if (hit + needle.length > end[row]!) marks[row] = 0;
+      if (hit + word.length > end[row]!) marks[row] = 0;
     }
   }
 

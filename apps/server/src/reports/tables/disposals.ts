@@ -2,7 +2,7 @@ import { METHOD_LABELS } from '@fam/domain/disposals/disposal';
 import { columnsFor, countFigure, type Report, totalFigure } from '@fam/domain/reports/report';
 import type { Tables } from '../../db/database';
 import { BATCH, inBatches, pastPair } from '../batches';
-import { approvalColumns, identityColumns, linkToAsset, type WithAsset, withAssets } from './record-lines';
+import { approvalColumns, identityColumns, recordLines, type WithAsset } from './record-lines';
 import type { RecordsRequest } from './request';
 
 type Line = WithAsset<Tables['disposals']>;
@@ -28,8 +28,7 @@ export async function disposalsReport(request: RecordsRequest): Promise<Report<L
   const proceeds = money('Proceeds', (line) => line.recoveredAmount);
   const gainLoss = money('Gain or loss', (line) => line.gainLoss, { role: 'figure' });
   return {
-    batches: withAssets(request, disposals),
-    linkOf: linkToAsset,
+    ...recordLines(request, disposals, 'read'),
     columns: [
       ...identityColumns(request),
       text('Location', ({ asset }) => names.location(asset.locationId), { role: 'csv' }),

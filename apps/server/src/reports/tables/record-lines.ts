@@ -1,4 +1,4 @@
-import { columnsFor } from '@fam/domain/reports/report';
+import { columnsFor, type Report } from '@fam/domain/reports/report';
 import { type AssetRow, TERM_COLUMNS } from '../../assets/rows';
 import { among } from '../../db/engine';
 import { readMembers } from '../../references/lists';
@@ -21,30 +21,34 @@ type AssetFacts = Pick<AssetRow, (typeof ASSET_COLUMNS)[number]>;
 
 export type WithAsset<T> = T & { asset: AssetFacts };
 
-/** Keeps the records in the scope and gives each its asset. */
-export function withAssets<T extends { assetId: string }>(
-  { caller: { db }, within }: RecordsRequest,
-  batches: AsyncIterable<T[]>,
-) {
-  return mapBatches(batches, async (batch): Promise<WithAsset<T>[]> => {
-    const records = within(batch);
-    const assets = await db
-      .selectFrom('assets')
-      .select(ASSET_COLUMNS)
-      .where(
-        among(
-          db,
-          'id',
-          records.map(({ assetId }) => assetId),
-        ),
-      )
-      .execute();
-    const byId = new Map(assets.map((asset) => [asset.id, asset]));
-    return records.map((record) => Object.assign(record, { asset: byId.get(record.assetId)! }));
-  });
+async function addAssets({ caller: { db } }: RecordsRequest, records: WithAsset<{ assetId: string }>[]) {
+  const ids = records.map(({ assetId }) => assetId);
+  const assets = await db
+    .selectFrom('assets')
+    .select(ASSET_COLUMNS)
+    .where(among(db, 'id', ids))
+    .execute();
+  const byId = new Map(assets.map((asset) => [asset.id, asset]));
+  for (const record of records) record.asset = byId.get(record.assetId)!;
 }
 
-export const linkToAsset = ({ assetId }: { assetId: string }) => ({ to: 'asset' as const, id: assetId });
+/** The records in the scope. Each gets its asset once it is shown or, where a total needs that, once it is read. */
+export function recordLines<T extends { assetId: string }>(
+  request: RecordsRequest,
+  records: AsyncIterable<T[]>,
+  assetsWhen: 'shown' | 'read' = 'shown',
+): Pick<Report<WithAsset<T>>, 'batches' | 'complete' | 'linkOf'> {
+  return {
+    batches: mapBatches(records, async (batch) => {
+      const lines = request.within(batch) as WithAsset<T>[];
+      if (assetsWhen === 'read') await addAssets(request, lines);
+      return lines;
+    }),
+    complete: assetsWhen === 'shown' ? (lines) => addAssets(request, lines) : undefined,
+    // The asset, as not every reader of reports may open a task.
+    linkOf: ({ assetId }) => ({ to: 'asset', id: assetId }),
+  };
+}
 
 export function identityColumns({ names }: RecordsRequest) {
   const { text } = columnsFor<{ asset: AssetFacts }>();

@@ -2,7 +2,7 @@ import { daysBetween } from '@fam/domain/day';
 import { twelveMonthsEnding } from '@fam/domain/reports/periods';
 import { columnsFor, countFigure, type Report, totalFigure } from '@fam/domain/reports/report';
 import { completedTasks, overdueTasks, type TaskLine } from '../work-records';
-import { identityColumns, linkToAsset, type WithAsset, withAssets } from './record-lines';
+import { identityColumns, recordLines, type WithAsset } from './record-lines';
 import type { RecordsRequest } from './request';
 
 type Line = WithAsset<TaskLine>;
@@ -15,13 +15,10 @@ const taskColumns = (request: RecordsRequest) => [
   text('Kind', (line) => (line.kind === 'service' ? 'Service' : 'Maintenance')),
 ];
 
-// Lines open their asset rather than their task, which not every reader of reports may see.
-
 export function overdueTasksReport(request: RecordsRequest): Report<Line> {
   const { caller, period } = request;
   return {
-    batches: withAssets(request, overdueTasks(caller, period.to)),
-    linkOf: linkToAsset,
+    ...recordLines(request, overdueTasks(caller, period.to)),
     columns: [
       ...taskColumns(request),
       date('Due date', (line) => line.dueDate, { role: 'figure' }),
@@ -36,8 +33,7 @@ export function maintenanceCostReport(request: RecordsRequest): Report<Line> {
   const cost = money('Cost', (line) => line.cost ?? 0, { role: 'figure' });
   return {
     heading: { period },
-    batches: withAssets(request, completedTasks(request.caller, period)),
-    linkOf: linkToAsset,
+    ...recordLines(request, completedTasks(request.caller, period)),
     columns: [...taskColumns(request), date('Completed', (line) => line.endedOn), cost],
     headline: (totals) => [
       totalFigure(totals, cost, 'Maintenance cost'),

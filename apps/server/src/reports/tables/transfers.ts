@@ -3,7 +3,7 @@ import { bookValueOn } from '@fam/domain/value/book-value';
 import { termsOfRow } from '../../assets/rows';
 import type { Tables } from '../../db/database';
 import { BATCH, inBatches, pastPair } from '../batches';
-import { approvalColumns, identityColumns, linkToAsset, type WithAsset, withAssets } from './record-lines';
+import { approvalColumns, identityColumns, recordLines, type WithAsset } from './record-lines';
 import type { RecordsRequest } from './request';
 
 type Line = WithAsset<Tables['transfers']>;
@@ -25,8 +25,7 @@ export async function transfersReport(request: RecordsRequest): Promise<Report<L
   );
   const { text, date, money } = columnsFor<Line>();
   return {
-    batches: withAssets(request, transfers),
-    linkOf: linkToAsset,
+    ...recordLines(request, transfers),
     columns: [
       ...identityColumns(request),
       date('Date', (line) => line.movedOn, { role: 'figure' }),
