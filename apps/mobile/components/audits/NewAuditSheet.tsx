@@ -1,0 +1,53 @@
+import { newAudit } from '@fam/domain/api/audits';
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useMemo } from 'react';
+import { useForm } from 'react-hook-form';
+import { FormSheet } from '@/components/kit/form/FormSheet';
+import { PickerField } from '@/components/kit/form/PickerField';
+import { TextField } from '@/components/kit/form/TextField';
+import { startAudit } from '@/hooks/useAudits';
+import { useReferences } from '@/hooks/useReferences';
+
+export function NewAuditSheet({
+  onOpened,
+  onClose,
+}: {
+  onOpened: (id: string) => void;
+  onClose: () => void;
+}) {
+  const { lists, tree, isLoading } = useReferences();
+  const form = useForm({ resolver: zodResolver(newAudit), defaultValues: { name: '', locationIds: [] } });
+  // An archived location can still hold assets, and those need counting too.
+  const options = useMemo(
+    () =>
+      lists.locations
+        .map(({ id, archived }) => ({
+          value: id,
+          label: tree.pathOf(id),
+          description: archived ? 'Archived' : undefined,
+        }))
+        .sort((a, b) => a.label.localeCompare(b.label)),
+    [lists, tree],
+  );
+  return (
+    <FormSheet
+      form={form}
+      title="New audit"
+      submitLabel="Open audit"
+      onClose={onClose}
+      onSubmit={async (fields) => onOpened(await startAudit(fields))}
+    >
+      <TextField control={form.control} name="name" label="Name" required placeholder="Year-end count" />
+      <PickerField
+        control={form.control}
+        name="locationIds"
+        label="Locations"
+        hint="The audit expects the active assets now in these locations and in those inside them."
+        required
+        multiple
+        options={options}
+        isLoading={isLoading}
+      />
+    </FormSheet>
+  );
+}
