@@ -1,5 +1,6 @@
 import { getAccount, signOut } from '@fam/domain/api/auth';
-import { printedCode, SignInPage } from './pages/sign-in-page';
+import { printedCode } from '@fam/server/auth/testing/sign-in';
+import { SignInPage } from './pages/sign-in-page';
 import { expectAccessible } from './support/axe';
 import { expect, test } from './support/fixtures';
 

@@ -1,9 +1,5 @@
-import type { TestServer } from '@fam/server/testing/server';
 import { expect } from '@playwright/test';
 import { AppPage } from '../support/app-page';
-
-export const printedCode = (server: TestServer, email: string) =>
-  server.printed.findLast((line) => line.startsWith(`Sign-in code for ${email}:`))!.slice(-6);
 
 export class SignInPage extends AppPage {
   async requestCode(email: string) {
