@@ -18,7 +18,14 @@ export const ScopeChips = ({ scope, onChange, children }: ScopeChipsProps) => (
   <View className="-my-1 flex-row flex-wrap gap-x-1.5">
     {children}
     {(['location', 'department', 'category'] as const).map((kind) => (
-      <ReferencePicker key={kind} chip withArchived kind={kind} value={scope[`${kind}Id`]} onChange={(id) => onChange({ [`${kind}Id`]: id ?? undefined })} />
+      <ReferencePicker
+        key={kind}
+        chip
+        withArchived
+        kind={kind}
+        value={scope[`${kind}Id`]}
+        onChange={(id) => onChange({ [`${kind}Id`]: id ?? undefined })}
+      />
     ))}
   </View>
 );

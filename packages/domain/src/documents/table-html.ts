@@ -2,7 +2,6 @@ import { dayIn, formatDay } from '../day';
 import { LIMITS } from '../limits';
 import { fitColumns, type FittedColumn, widthsOf } from '../reports/fit-columns';
 import {
-  describeScope,
   type Grid,
   labelSpan,
   type Line,
@@ -101,7 +100,9 @@ function sectionHtml(table: ReportTable, timeZone: string, room: number) {
       </div>
       <dl>
         <dt>Scope</dt>
-        <dd>${describeScope(table)}</dd>
+        <dd>
+          ${table.scope.length > 0 ? table.scope.map((part) => html`<div>${part}</div>`) : 'Whole organization'}
+        </dd>
         <dt>Currency</dt>
         <dd>${table.currency}</dd>
         <dt>Made</dt>

@@ -1,10 +1,22 @@
 import type { Grid, GridColumn } from './grid';
 import { formatCell } from './table';
 
-// Widths are in ems and are estimated from the text, generously, since no font can be measured here.
-const CHARACTER = 0.62;
+// Widths are in ems and are estimated from the text, since no font can be measured here. The estimates
+// cover the bold weights of the widest fonts that a report meets, Inter and DejaVu Sans.
 const PADDING = 1.2;
-const TEXT_WIDTH = { least: 8, most: 22 };
+const TEXT_WIDTH = { least: 7, most: 22 };
+
+function emsOf(text: string): number {
+  let ems = 0;
+  for (const character of text)
+    if (character >= '\u2e80') ems += 1;
+    else if (' ,.'.includes(character)) ems += 0.34;
+    else if (character >= '0' && character <= '9') ems += 0.68;
+    else ems += character === character.toLowerCase() ? 0.58 : 0.8;
+  return ems;
+}
+
+const WIDEST_DATE = '28 May 2028';
 
 /** A column with its share of the table's width, from 0 to 1. */
 export type FittedColumn = GridColumn & { share: number };
@@ -21,15 +33,17 @@ const sum = (measured: readonly Measured[], width: 'least' | 'wanted') =>
 
 function measure({ columns, lines }: Grid): Measured[] {
   return columns.map((column) => {
-    let longest = 0;
-    for (const { cells } of lines) {
-      const cell = cells[column.at] ?? null;
-      longest = Math.max(longest, column.type === 'date' ? 10 : formatCell(cell, column.type).length);
-    }
-    const heading = Math.max(...column.label.split(' ').map((word) => word.length)) * CHARACTER;
-    const content = longest * CHARACTER;
+    const { at, type, label } = column;
+    const content =
+      type === 'date'
+        ? emsOf(WIDEST_DATE)
+        : lines.reduce(
+            (widest, { cells }) => Math.max(widest, emsOf(formatCell(cells[at] ?? null, type))),
+            0,
+          );
+    const heading = Math.max(...label.split(' ').map(emsOf));
     const upTo = (limit: number) =>
-      PADDING + Math.max(heading, column.type === 'text' ? Math.min(content, limit) : content);
+      PADDING + Math.max(heading, type === 'text' ? Math.min(content, limit) : content);
     return { column, least: upTo(TEXT_WIDTH.least), wanted: upTo(TEXT_WIDTH.most) };
   });
 }
@@ -51,11 +65,14 @@ function share(band: readonly Measured[], room: number): FittedColumn[] {
   }));
 }
 
+/** Amounts that name no section are read together, so they are one. */
+const sectionOf = ({ column }: Measured) => column.section ?? column.summed;
+
 function sectionsOf(measured: readonly Measured[]): Measured[][] {
   const sections: Measured[][] = [];
   for (const each of measured) {
     const last = sections.at(-1);
-    if (each.column.section && each.column.section === last?.[0]?.column.section) last.push(each);
+    if (last?.[0] && sectionOf(each) && sectionOf(each) === sectionOf(last[0])) last.push(each);
     else sections.push([each]);
   }
   return sections;

@@ -22,14 +22,16 @@ export const totalLines = ({ total }: ReportTable): Line[] =>
 
 /**
  * One page of rows, each group between its heading and its subtotal. A group that the page cuts short
- * is closed by the next page, which is told of it through `openGroup`.
+ * is closed by the next page, which is told of it through `openGroup`. A lone group's subtotal is the total.
  */
 export function rowLines(table: ReportTable, openGroup?: string): Line[] {
   const subtotals = new Map(table.subtotals.map((subtotal) => [subtotal.key, subtotal]));
   const lines: Line[] = [];
   let open = openGroup === undefined ? undefined : subtotals.get(openGroup);
   const close = () =>
-    open && lines.push({ kind: 'subtotal', label: `Subtotal, ${open.label}`, cells: open.cells });
+    open &&
+    subtotals.size > 1 &&
+    lines.push({ kind: 'subtotal', label: `Subtotal, ${open.label}`, cells: open.cells });
 
   for (const { cells, group, link } of table.rows) {
     const subtotal = group === undefined ? undefined : subtotals.get(group);
@@ -72,5 +74,6 @@ export function labelSpan(columns: readonly GridColumn[], { cells }: Line): numb
 
 export const rowsLeftOut = ({ rows, rowCount }: ReportTable) => rows.length < rowCount;
 
-export const describeScope = ({ scope }: Pick<ReportTable, 'scope'>) =>
-  scope.join(' · ') || 'Whole organization';
+/** What a report is narrowed to, without the words for their kinds: `Plant, Vehicles`. */
+export const subjectOf = ({ scope }: ReportTable) =>
+  scope.map((part) => part.replace(/^[^:]*: /, '')).join(', ');

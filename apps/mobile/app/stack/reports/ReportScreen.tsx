@@ -1,5 +1,5 @@
 import type { ReportQuery } from '@fam/domain/api/reports';
-import { describeScope } from '@fam/domain/reports/grid';
+import { subjectOf } from '@fam/domain/reports/grid';
 import { REPORT_KINDS, type ReportKind, REPORTS } from '@fam/domain/reports/registry';
 import { formatPeriod } from '@fam/domain/reports/table';
 import { useLayoutEffect } from 'react';
@@ -50,7 +50,7 @@ function Report({ kind, query, onChange }: ReportProps) {
   return (
     <Screen
       title={title}
-      subtitle={table ? `${formatPeriod(table.period)} · ${describeScope(table)}` : description}
+      subtitle={table ? (dated ? formatPeriod(table.period) : subjectOf(table)) : description}
       width="wide"
       actions={table && <FileButtons kind={kind} query={query} table={table} />}
       onRefresh={refetch}

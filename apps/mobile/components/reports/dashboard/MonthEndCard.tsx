@@ -1,18 +1,19 @@
 import { formatDay } from '@fam/domain/day';
 import { monthToClose } from '@fam/domain/reports/dashboard';
-import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
 import { View } from 'react-native';
 import { Badge } from '@/components/kit/Badge';
 import { Button } from '@/components/kit/Button';
 import { SectionCard } from '@/components/kit/SectionCard';
 import { Text } from '@/components/kit/Text';
+import { CloseBooksSheet } from '@/components/people/CloseBooksSheet';
 import { useOrganization } from '@/context/organization';
 import { useReportFiles } from '@/hooks/useReportFiles';
 import type { Viewpoint } from '@/hooks/useReports';
 
 /** The latest finished month: whether its books are closed, and its reports in one PDF. */
 export function MonthEndCard({ viewpoint: { asOf, ...scope } }: { viewpoint: Viewpoint }) {
-  const navigation = useNavigation();
+  const [closing, setClosing] = useState(false);
   const { today, books, can } = useOrganization();
   const { openMonthEndPack } = useReportFiles();
   const month = monthToClose(asOf ?? today, today);
@@ -44,10 +45,11 @@ export function MonthEndCard({ viewpoint: { asOf, ...scope } }: { viewpoint: Vie
             variant="secondary"
             label="Close books"
             className="grow"
-            onPress={() => navigation.navigate('OrganizationSettings')}
+            onPress={() => setClosing(true)}
           />
         )}
       </View>
+      {closing && <CloseBooksSheet through={month.to} onClose={() => setClosing(false)} />}
     </SectionCard>
   );
 }

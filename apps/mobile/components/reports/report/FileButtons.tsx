@@ -1,5 +1,6 @@
 import type { ReportQuery } from '@fam/domain/api/reports';
 import { LIMITS } from '@fam/domain/limits';
+import { subjectOf } from '@fam/domain/reports/grid';
 import type { ReportKind } from '@fam/domain/reports/registry';
 import type { ReportTable } from '@fam/domain/reports/table';
 import { counted } from '@fam/domain/text';
@@ -20,7 +21,7 @@ export function FileButtons({ kind, query, table }: FileButtonsProps) {
   const { openPdf, saveCsv, savingCsv } = useReportFiles();
   const wide = useWide();
   const [choosing, setChoosing] = useState(false);
-  const subject = table.scope.map((part) => part.replace(/^[^:]*: /, '')).join(', ');
+  const subject = subjectOf(table);
   const pdf = () => {
     setChoosing(false);
     openPdf(kind, query, subject);
