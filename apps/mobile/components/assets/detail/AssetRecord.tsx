@@ -39,6 +39,7 @@ export function AssetRecord({ asset }: { asset: Asset }) {
   const head = (
     <>
       <HeroCard asset={asset} terms={terms} actions={actions} />
+      <DisposalSummary asset={asset} />
       <ActionTiles actions={actions} />
     </>
   );
@@ -76,7 +77,7 @@ export function AssetRecord({ asset }: { asset: Asset }) {
         />
       )}
       <PendingRequestCard asset={asset} />
-      <DisposalSummary asset={asset} />
+
       {wide ? (
         <View className="flex-row items-start gap-5">
           <View className="flex-[5] gap-4">

@@ -24,7 +24,9 @@ export function SectionRows({ read, empty, divided = true, children }: SectionRo
         <Skeleton className="h-3 w-2/5" />
       </View>
     );
-  if (read.error)
+  if (read.error?.code === 'offline' && children.length === 0)
+    return <Text className="text-quiet">This shows once there is a connection.</Text>;
+  if (read.error && children.length === 0)
     return (
       <Notice
         tone="warning"

@@ -53,7 +53,9 @@ export function AssetList({ title, selection }: { title: string; selection?: Ass
 
   const filtered = Object.keys(filter).length > 0;
   const narrowed = filtered || search !== '' || query.q !== selection?.q;
-  const bare = !narrowed && items.length === 0 && !list.isFetching && !list.error;
+  const waiting = list.isLoading || (list.isPrevious && !narrowed);
+  // With nothing to search, the empty state has the page to itself.
+  const bare = !narrowed && items.length === 0 && !waiting && !list.error;
   const controls = { filter, fixed: selection ?? {}, onChange: setFilter };
   const showAll = () => {
     setSearch('');
@@ -122,7 +124,7 @@ export function AssetList({ title, selection }: { title: string; selection?: Ass
         items={items}
         renderItem={renderItem}
         keyOf={keyOf}
-        isLoading={list.isLoading || (list.isFetching && !narrowed)}
+        isLoading={waiting}
         isLoadingMore={list.isLoadingMore}
         error={list.error}
         onRefresh={list.refetch}
