@@ -31,7 +31,7 @@ function project(platform) {
     // Tests that need no renderer run under Vitest.
     testPathIgnorePatterns: ['/node_modules/', '\\.node\\.test\\.ts$'],
     moduleNameMapper: {
-      '\\.css$': '<rootDir>/testing/no-styles.ts',
+      '\\.css$': '<rootDir>/testing/styles.ts',
       // Its Node build, so that requests reach the real server.
       '^axios$': require.resolve('axios'),
       '^@/(.*)$': '<rootDir>/$1',
@@ -43,7 +43,7 @@ function project(platform) {
 
 module.exports = {
   projects: ['ios', 'android'].map(project),
-  globalSetup: '<rootDir>/testing/start-demo.js',
-  globalTeardown: '<rootDir>/testing/stop-demo.js',
+  globalSetup: '<rootDir>/testing/global-setup.js',
+  globalTeardown: '<rootDir>/testing/global-teardown.js',
   testTimeout: 120_000,
 };

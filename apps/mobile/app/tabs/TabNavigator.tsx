@@ -1,4 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { useIsFocused } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
 import type { TabName, TabParams } from '@/app/navigation';
 import { useWide } from '@/components/kit/useWide';
 import { TabBar } from '@/components/navigation/TabBar';
@@ -19,11 +22,17 @@ const SCREENS = {
   More: MoreScreen,
 };
 
+/** In a browser the other tabs only lie behind the open one, where the keyboard would still reach them. */
+function TabPage({ children }: { children: ReactNode }) {
+  return <View className={useIsFocused() ? 'flex-1' : 'flex-1 web:invisible'}>{children}</View>;
+}
+
 export function TabNavigator() {
   const tabs = useTabs();
   const wide = useWide();
   return (
     <Tabs.Navigator
+      screenLayout={({ children }) => <TabPage>{children}</TabPage>}
       backBehavior="history"
       screenOptions={{ headerShown: false }}
       tabBar={({ state, navigation }) =>

@@ -48,6 +48,7 @@ export function RecordPicker<Value extends string>(props: RecordPickerProps<Valu
 function OpenPicker<Value extends string>(props: RecordPickerProps<Value>) {
   const { title, options, isLoading, onClose, onAdd } = props;
   const [search, setSearch] = useState('');
+  const [additions, setAdditions] = useState(0);
   const [adding, setAdding] = useState(false);
   const [failure, setFailure] = useState<string>();
   const name = search.trim();
@@ -72,6 +73,7 @@ function OpenPicker<Value extends string>(props: RecordPickerProps<Value>) {
     try {
       const added = await onAdd?.(name);
       setSearch('');
+      setAdditions(additions + 1);
       if (added) choose(added);
     } catch (error) {
       setFailure(messageOf(error));
@@ -96,7 +98,7 @@ function OpenPicker<Value extends string>(props: RecordPickerProps<Value>) {
       tall={options.length >= SEARCH_FROM}
       header={
         searchable && (
-          <SearchField label={onAdd ? 'Search or add' : 'Search'} value={search} onChange={setSearch} />
+          <PickerSearch key={additions} label={onAdd ? 'Search or add' : 'Search'} onChange={setSearch} />
         )
       }
       footer={props.multiple && <Button label="Done" onPress={onClose} />}
@@ -132,6 +134,16 @@ function OpenPicker<Value extends string>(props: RecordPickerProps<Value>) {
         ))}
     </Sheet>
   );
+}
+
+/** Holds its own text: on a phone, props reach a sheet a render late, which would make the cursor jump. */
+function PickerSearch({ label, onChange }: { label: string; onChange: (text: string) => void }) {
+  const [text, setText] = useState('');
+  const change = (typed: string) => {
+    setText(typed);
+    onChange(typed);
+  };
+  return <SearchField label={label} value={text} onChange={change} />;
 }
 
 interface PickerRowProps extends Omit<PickerOption, 'value'> {

@@ -7,8 +7,15 @@ import {
   useBottomSheetInternal,
 } from '@gorhom/bottom-sheet';
 import { NavigationContext } from '@react-navigation/native';
-import { type ReactNode, type Ref, use, useCallback, useEffect, useRef } from 'react';
-import { BackHandler, TextInput, type TextInputProps, useWindowDimensions, View } from 'react-native';
+import { type ReactNode, type Ref, use, useCallback, useEffect, useEffectEvent, useRef } from 'react';
+import {
+  BackHandler,
+  Keyboard,
+  TextInput,
+  type TextInputProps,
+  useWindowDimensions,
+  View,
+} from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTheme } from '@/context/theme';
 
@@ -46,20 +53,24 @@ export function SheetFrame({
   // The content is rendered at the app's root, away from its screen's context.
   const navigation = use(NavigationContext);
 
-  useEffect(() => {
-    if (visible) sheet.current?.present();
-    else if (presented.current) sheet.current?.dismiss();
-    presented.current = visible;
-  }, [visible]);
-
+  const onBack = useEffectEvent(() => {
+    onRequestClose();
+    return true;
+  });
   useEffect(() => {
     if (!visible) return;
-    const back = BackHandler.addEventListener('hardwareBackPress', () => {
-      onRequestClose();
-      return true;
-    });
-    return () => back.remove();
-  }, [visible, onRequestClose]);
+    const modal = sheet.current;
+    const back = BackHandler.addEventListener('hardwareBackPress', () => onBack());
+    presented.current = true;
+    Keyboard.dismiss();
+    modal?.present();
+    return () => {
+      back.remove();
+      if (!presented.current) return;
+      presented.current = false;
+      modal?.dismiss();
+    };
+  }, [visible]);
 
   const backdrop = useCallback(
     (props: BottomSheetBackdropProps) => (
@@ -73,6 +84,7 @@ export function SheetFrame({
     [guarded],
   );
 
+  // Only a swipe or a tap on the backdrop is news to the owner; it knows when it closed the sheet itself.
   const onDismiss = () => {
     if (!presented.current) return;
     presented.current = false;

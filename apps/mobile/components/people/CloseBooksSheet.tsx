@@ -1,7 +1,8 @@
 import { blockedRequests } from '@fam/domain/api/organizations';
-import { addDays, type Day, formatDay, monthStart } from '@fam/domain/day';
+import { addDays, type Day, formatDay } from '@fam/domain/day';
 import * as field from '@fam/domain/fields';
 import { closingProblems } from '@fam/domain/people/rules';
+import { lastMonthEnd } from '@fam/domain/reports/dashboard';
 import { counted } from '@fam/domain/text';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useNavigation } from '@react-navigation/native';
@@ -24,19 +25,19 @@ import { saveOrganization } from '@/lib/account';
 
 const MOST_LISTED = 50;
 
-export function CloseBooksSheet({ onClose }: { onClose: () => void }) {
+export function CloseBooksSheet({ through, onClose }: { through?: Day; onClose: () => void }) {
   const { organization, today } = useOrganization();
   const navigation = useNavigation();
   const online = useOnline();
   const current = organization.closedThrough;
-  const lastMonthEnd = addDays(monthStart(today), -1);
+  const monthEnd = lastMonthEnd(today);
   const schema = field.withRules(
     z.object({ closedThrough: field.day('Closing date') }),
     ({ closedThrough }) => closingProblems(closedThrough, today),
   );
   const form = useForm({
     resolver: zodResolver(schema),
-    defaultValues: { closedThrough: current && current > lastMonthEnd ? current : lastMonthEnd },
+    defaultValues: { closedThrough: through ?? (current && current > monthEnd ? current : monthEnd) },
   });
 
   const closedThrough = useWatch({ control: form.control, name: 'closedThrough' });

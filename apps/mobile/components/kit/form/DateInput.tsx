@@ -1,9 +1,10 @@
 import { type Day, formatDay } from '@fam/domain/day';
 import DateTimePicker from '@react-native-community/datetimepicker';
 import { useState } from 'react';
-import { Keyboard, Platform, View } from 'react-native';
+import { Platform, View } from 'react-native';
 import { useTheme } from '@/context/theme';
 import { Button } from '../Button';
+import { Sheet } from '../Sheet';
 import { PickerButton } from './PickerButton';
 
 export interface DateInputProps {
@@ -26,7 +27,7 @@ const dayOf = (date: Date): Day =>
     .map((part) => String(part).padStart(2, '0'))
     .join('-');
 
-/** Android opens its calendar as a dialog; iOS shows it under the field. */
+/** Android opens its calendar as a dialog of its own. iOS's is a plain view, so it goes in a sheet. */
 export function DateInput({
   label,
   value,
@@ -38,20 +39,23 @@ export function DateInput({
   disabled,
 }: DateInputProps) {
   const { scheme, colors } = useTheme();
-  const [open, setOpen] = useState(false);
-  const inline = Platform.OS === 'ios';
-  const shown = value || max || min || dayOf(new Date());
-
-  const toggle = () => {
-    Keyboard.dismiss();
-    // The inline calendar reports no tap on the day that it opens on.
-    if (inline && !open && !value) onChange(shown);
-    setOpen(!open);
+  const [shown, setShown] = useState<Day | null>(null);
+  const close = () => setShown(null);
+  const open = () => {
+    const today = dayOf(new Date());
+    setShown(value || (max && max < today ? max : min && min > today ? min : today));
   };
-  const clear = () => {
-    setOpen(false);
-    onChange(null);
+  const choose = (day: Day) => {
+    close();
+    onChange(day);
   };
+  const calendar = (day: Day) =>
+    ({
+      mode: 'date',
+      value: noonOf(day),
+      minimumDate: min ? noonOf(min) : undefined,
+      maximumDate: max ? noonOf(max) : undefined,
+    }) as const;
 
   return (
     <View>
@@ -61,23 +65,26 @@ export function DateInput({
         icon="calendar-outline"
         invalid={invalid}
         disabled={disabled}
-        onPress={toggle}
+        onPress={open}
       />
-      {open && (
+      {shown && Platform.OS === 'android' && (
         <DateTimePicker
-          mode="date"
-          display={inline ? 'inline' : 'default'}
-          value={noonOf(shown)}
-          minimumDate={min ? noonOf(min) : undefined}
-          maximumDate={max ? noonOf(max) : undefined}
-          themeVariant={scheme}
-          accentColor={colors.brand}
-          onDismiss={() => setOpen(false)}
-          onValueChange={(_, date) => {
-            setOpen(inline);
-            onChange(dayOf(date));
-          }}
+          {...calendar(shown)}
+          onDismiss={close}
+          onValueChange={(_, date) => choose(dayOf(date))}
         />
+      )}
+      {shown && Platform.OS === 'ios' && (
+        <Sheet title={label} onClose={close} footer={<Button label="Done" onPress={() => choose(shown)} />}>
+          <DateTimePicker
+            {...calendar(shown)}
+            display="inline"
+            themeVariant={scheme}
+            accentColor={colors.brand}
+            style={{ alignSelf: 'center' }}
+            onValueChange={(_, date) => setShown(dayOf(date))}
+          />
+        </Sheet>
       )}
       {clearable && value && !disabled ? (
         <Button
@@ -86,7 +93,7 @@ export function DateInput({
           variant="plain"
           small
           className="self-end"
-          onPress={clear}
+          onPress={() => onChange(null)}
         />
       ) : null}
     </View>
