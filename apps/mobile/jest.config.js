@@ -34,6 +34,8 @@ function project(platform) {
       '\\.css$': '<rootDir>/testing/styles.ts',
       // Its Node build, so that requests reach the real server.
       '^axios$': require.resolve('axios'),
+      // Its source, as Metro takes it: the CommonJS build's worklets capture whole modules.
+      '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src/index.ts',
       '^@/(.*)$': '<rootDir>/$1',
     },
     // Each file in testing/__mocks__ stands in for the library of its name, in every test.

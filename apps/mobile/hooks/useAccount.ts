@@ -4,8 +4,9 @@ import { AppState } from 'react-native';
 import { confirm } from '@/components/kit/confirm';
 import { refreshAccount, signOut } from '@/lib/account';
 import { useSessionStore } from '@/lib/session';
+import { unsentOnDevice } from '@/lib/sync/current';
 import { useAction } from './useAction';
-import { useOnline, useUnsentCount } from './useSync';
+import { useOnline } from './useSync';
 
 const REFRESH_MS = 60_000;
 
@@ -28,25 +29,22 @@ export function useAccountRefresh(): void {
   }, [token, online]);
 }
 
+function askToSignOut(unsent: number) {
+  if (unsent === 0) {
+    const message = "This device's copy of the register is removed. Everything stays on the server.";
+    return confirm({ title: 'Sign out?', message, confirmLabel: 'Sign out' });
+  }
+  return confirm({
+    title: `${counted(unsent, 'change')} not sent yet`,
+    message:
+      'Signing out deletes unsent changes from this device for good. Stay signed in to send them first.',
+    confirmLabel: 'Delete and sign out',
+    cancelLabel: 'Stay signed in',
+    destructive: true,
+  });
+}
+
 export function useSignOut() {
-  const unsent = useUnsentCount();
   const { busy, run } = useAction();
-  const ask = () =>
-    confirm(
-      unsent > 0
-        ? {
-            title: `${counted(unsent, 'change')} not sent yet`,
-            message:
-              'Signing out deletes unsent changes from this device for good. Stay signed in to send them first.',
-            confirmLabel: 'Delete and sign out',
-            cancelLabel: 'Stay signed in',
-            destructive: true,
-          }
-        : {
-            title: 'Sign out?',
-            message: "This device's copy of the register is removed. Everything stays on the server.",
-            confirmLabel: 'Sign out',
-          },
-    );
-  return { busy, signOut: () => void ask().then((yes) => yes && run(signOut)) };
+  return { busy, signOut: () => run(async () => (await askToSignOut(await unsentOnDevice())) && signOut()) };
 }

@@ -8,3 +8,7 @@ const nodeBuffer = globalThis.Buffer;
 globalThis.Buffer = undefined;
 require('@exodus/bytes/encoding.js');
 globalThis.Buffer = nodeBuffer;
+
+// A sheet looks for its scroll view's native handle, and the test renderer has none.
+const { warn } = console;
+console.warn = (...parts) => /scrollable node handle/.test(String(parts[0])) || warn(...parts);

@@ -14,6 +14,8 @@ import { Text } from './Text';
 import { Touchable } from './Touchable';
 
 export interface PickerOption<Value extends string = string> extends Option<Value> {
+  /** Shown in the row in place of a long `label`, such as the last part of a path. */
+  title?: string;
   description?: string;
 }
 
@@ -152,11 +154,12 @@ interface PickerRowProps extends Omit<PickerOption, 'value'> {
   onPress: () => void;
 }
 
-function PickerRow({ label, description, chosen, multiple, onPress }: PickerRowProps) {
+function PickerRow({ label, title, description, chosen, multiple, onPress }: PickerRowProps) {
   return (
     <Touchable
       role={multiple ? 'checkbox' : 'radio'}
       aria-checked={chosen}
+      aria-label={title && label}
       onPress={onPress}
       className={cn(
         'min-h-12 flex-row items-center gap-3 rounded-2xl px-4 py-2',
@@ -165,7 +168,7 @@ function PickerRow({ label, description, chosen, multiple, onPress }: PickerRowP
     >
       <View className="flex-1">
         <Text variant="strong" tone={chosen ? 'good' : undefined}>
-          {label}
+          {title ?? label}
         </Text>
         {description ? <Text variant="caption">{description}</Text> : null}
       </View>
