@@ -3,6 +3,7 @@ import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { ApiError } from '@/lib/api/errors';
 import type { Input } from '@/lib/api/http';
 import { readKey } from '@/lib/api/query-client';
+import { viewFor } from '@/lib/sync/views/registry';
 import { type AnsweredPage, fetchPage, savedAtOf, useOverlay, withdraws } from './useOverlay';
 
 export interface ReadOptions {
@@ -45,6 +46,7 @@ export function useRead<E extends Endpoint>(
           ? undefined
           : (page) => client.setQueryData(queryKey, page, { updatedAt: 0 }),
       }),
+    ...(viewFor(endpoint)?.unchanging && { staleTime: ({ state }) => (state.data?.reply ? 'static' : 0) }),
     enabled,
     placeholderData: keepPrevious ? keepPreviousData : undefined,
   });

@@ -17,6 +17,14 @@ export interface Input {
   body?: unknown;
 }
 
+/** The params or query fields that have a value, in a fixed order. */
+export const givenFields = (fields: object = {}) =>
+  Object.fromEntries(
+    Object.entries(fields)
+      .filter(([, value]) => value != null)
+      .sort(([a], [b]) => (a < b ? -1 : 1)),
+  );
+
 export interface RequestOptions {
   signal?: AbortSignal;
   idempotencyKey?: string;

@@ -14,8 +14,8 @@ export const MIGRATIONS = [
   create table payloads (id text primary key, doc text not null);
 
   create table meta (id text primary key, doc text not null);
-  create table answers (id text primary key, asOf integer not null, doc text not null);
-  create index answers_by_age on answers (asOf);
+  create table answers (op text, input text, asOf integer not null, doc text not null, primary key (op, input));
+  create index answers_by_age on answers (op, asOf);
 
   -- Records are apart from their keys, so that a search scans a fraction of the bytes.
   create table assets (id text primary key, doc text not null);

@@ -1,5 +1,5 @@
 import { getAsset } from '@fam/domain/api/assets';
-import { type Endpoint, endpointKey, type InputOf, type Page, type ReplyOf } from '@fam/domain/api/endpoint';
+import { type Endpoint, type InputOf, type Page, type ReplyOf } from '@fam/domain/api/endpoint';
 import { listAssets } from '@fam/domain/api/register';
 import type { Asset } from '@fam/domain/assets/asset';
 import { addresses, type AuditMark } from '@fam/domain/audits/marks';
@@ -8,7 +8,7 @@ import type { Books } from '@fam/domain/books';
 import type { Task } from '@fam/domain/maintenance/records';
 import { booksOf, type Membership } from '@fam/domain/people/records';
 import { LocationTree } from '@fam/domain/references/location-tree';
-import type { Input } from '../api/http';
+import { givenFields, type Input } from '../api/http';
 import type { Changes } from '../outbox/changes';
 import type { SavedAnswers } from '../store/answers';
 import { findLines } from '../store/audits';
@@ -21,19 +21,11 @@ import { viewFor } from './views/registry';
 import { openTaskListing } from './views/tasks';
 import { type Asked, type Dated, LOCAL_CURSOR } from './views/view';
 
-const sortedEntries = (fields: object = {}) =>
-  Object.entries(fields)
-    .filter(([, value]) => value != null)
-    .sort(([a], [b]) => (a < b ? -1 : 1));
-
-export const answerKey = (endpoint: Endpoint, { params, query }: Input) =>
-  JSON.stringify([endpointKey(endpoint), sortedEntries(params), sortedEntries(query)]);
-
 export const cursorOf = ({ query }: Input) => (query as { cursor?: string } | undefined)?.cursor;
 
 /** Undefined for a query that the server would refuse. */
 function askedOf(endpoint: Endpoint, { params, query }: Input): Asked<Endpoint> | undefined {
-  const parsed = endpoint.query?.safeParse(Object.fromEntries(sortedEntries(query)));
+  const parsed = endpoint.query?.safeParse(givenFields(query));
   return parsed?.error ? undefined : ({ params, query: parsed?.data } as Asked<Endpoint>);
 }
 
@@ -76,8 +68,7 @@ export class Known {
   /** The newer of the saved answer and the copy's, without this device's changes. */
   async answer(endpoint: Endpoint, input: Input, after?: unknown): Promise<Dated | undefined> {
     const view = viewFor(endpoint);
-    const saved =
-      cursorOf(input) === LOCAL_CURSOR ? undefined : await this.answers.find(answerKey(endpoint, input));
+    const saved = cursorOf(input) === LOCAL_CURSOR ? undefined : await this.answers.find(endpoint, input);
     // A saved total cannot take in unsent changes, while the copy's does.
     const savedWillDo = saved && (view?.overlay ? saved.asOf > this.copy.asOf : this.copy.asOf === 0);
     const asked = savedWillDo || !this.copy.cursor ? undefined : askedOf(endpoint, input);

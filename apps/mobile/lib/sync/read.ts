@@ -5,7 +5,7 @@ import type { Input, Send } from '../api/http';
 import { clock } from './clock';
 import type { Device } from './device';
 import { inForeground } from './foreground';
-import { answerKey, cursorOf } from './known';
+import { cursorOf } from './known';
 import { viewFor } from './views/registry';
 import { type Dated, LOCAL_CURSOR } from './views/view';
 
@@ -69,8 +69,7 @@ async function fromDevice(device: Device | null, endpoint: Endpoint, input: Inpu
 
 async function fromServer({ send, device }: Sources, endpoint: Endpoint, input: Input, signal?: AbortSignal) {
   const asOf = clock();
-  const keep = (page: Dated | null) =>
-    void device.then((open) => open?.answers.save(answerKey(endpoint, input), page));
+  const keep = (page: Dated | null) => void device.then((open) => open?.answers.save(endpoint, input, page));
   try {
     const { reply } = await send(endpoint, input, { signal });
     // The copy answers any search, and one saved for each keystroke would crowd out the rest.
@@ -97,6 +96,10 @@ async function read(
   };
   const stored = async (): Promise<Reading | undefined> =>
     (await unsent()) ?? fromDevice(await sources.device, endpoint, input, after);
+
+  const final =
+    viewFor(endpoint)?.unchanging && (await (await sources.device)?.answers.find(endpoint, input));
+  if (final) return { ...final, saved: false };
 
   if (!sources.isOnline() || cursorOf(input) === LOCAL_CURSOR) {
     const reading = await stored();

@@ -44,7 +44,7 @@ export function UnsentChangesScreen() {
       onRefresh={() => device?.flush()}
       header={
         <>
-          <CopyStatus />
+          {refused.length === 0 && <CopyStatus />}
           {device && waiting.length > held.size && (
             <Button
               variant="secondary"
@@ -54,10 +54,11 @@ export function UnsentChangesScreen() {
               onPress={() => run(() => device.flush())}
             />
           )}
-          {refused.length > 1 && (
+          {refused.length > 2 && (
             <Button
               small
-              variant="danger"
+              variant="secondary"
+              className="self-end"
               label="Discard all refused"
               disabled={busy}
               onPress={() => run(discardRefused)}

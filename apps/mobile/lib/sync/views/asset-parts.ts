@@ -41,7 +41,7 @@ export const ASSET_PART_VIEWS = [
     }),
   }),
 
-  view(getThumbnail, { overlay: recordOverlay('thumbnail') }),
+  view(getThumbnail, { unchanging: true, overlay: recordOverlay('thumbnail') }),
 
   view(listTransfers, {
     overlay: (pages, { query }, { changes }) =>

@@ -16,6 +16,8 @@ export interface Asked<E extends Endpoint> {
 /** How one read behaves on the device. An endpoint without a view shows offline what it last loaded. */
 export interface View<E extends Endpoint = Endpoint> {
   endpoint: E;
+  /** The server's answer never changes, so it is asked once. */
+  unchanging?: true;
   /** Answers from the copy, or gives undefined. `after` is the last item of the page before. */
   local?(asked: Asked<E>, known: Known, after: never): Promise<ReplyOf<E> | undefined>;
   /** Joins an answer's pages into one reply, with this device's changes in it. Undefined: the record is gone. */
