@@ -4,6 +4,7 @@ import { join } from 'node:path';
 import type { Page } from '@playwright/test';
 import { AssetDetailPage } from './pages/asset-detail-page';
 import { AssetListPage } from './pages/asset-list-page';
+import { SyncPage } from './pages/sync-page';
 import { CHROMIUM_FLAGS, findChromium } from './support/chromium';
 import { expect, test } from './support/fixtures';
 
@@ -25,31 +26,38 @@ test.afterAll(() => rmSync(CAMERA_FILM, { force: true }));
 
 const labelsOn = (page: Page) => page.frameLocator('iframe').locator('.label');
 
-test('the camera reads a label that the app made and opens the asset, offline too', async ({
-  page,
-  company,
-  signInAs,
-}) => {
-  const asset = await company.addAsset({ tag: 'Köln/007 <b>', name: 'Bench drill' });
-  await company.addAsset({ name: 'Lathe' });
-  await page.setViewportSize({ width: 880, height: 600 });
-  await page.context().grantPermissions(['camera']);
-  await signInAs('technician', 'assets');
-  const [list, detail] = [new AssetListPage(page), new AssetDetailPage(page)];
-  await list.search('drill');
-  await expect(list.rows).toHaveCount(1);
-  await list.button('Print labels').click();
-  await expect(labelsOn(page)).toHaveText([/Köln\/007 <b>\s+Bench drill\s+Acme Works/]);
-  await page.screenshot({ path: CAMERA_FILM, type: 'jpeg', clip: { x: 0, y: 60, width: 480, height: 360 } });
-  await list.button('Close').click();
+test.describe('installed', () => {
+  test.use({ serviceWorkers: 'allow' });
 
-  await list.button('Scan a tag').click();
-  await expect(detail.name).toHaveText(asset.name);
+  test('the camera reads a label that the app made and opens the asset, with no connection', async ({
+    page,
+    company,
+    signInAs,
+  }) => {
+    const asset = await company.addAsset({ tag: 'Köln/007 <b>', name: 'Bench drill' });
+    await company.addAsset({ name: 'Lathe' });
+    await page.setViewportSize({ width: 880, height: 600 });
+    await page.context().grantPermissions(['camera']);
+    await signInAs('technician', 'unsent');
+    const sync = new SyncPage(page);
+    await sync.waitForCopy();
+    const [list, detail] = [new AssetListPage(page), new AssetDetailPage(page)];
+    await list.search('drill');
+    await expect(list.rows).toHaveCount(1);
+    await list.button('Print labels').click();
+    await expect(labelsOn(page)).toHaveText([/Köln\/007 <b>\s+Bench drill\s+Acme Works/]);
+    await page.screenshot({
+      path: CAMERA_FILM,
+      type: 'jpeg',
+      clip: { x: 0, y: 60, width: 480, height: 360 },
+    });
+    await list.button('Close').click();
 
-  await page.goBack();
-  await page.context().setOffline(true);
-  await list.button('Scan a tag').click();
-  await expect(detail.name).toHaveText(asset.name);
+    await sync.waitForInstall();
+    await sync.goOffline();
+    await list.button('Scan a tag').click();
+    await expect(detail.name).toHaveText(asset.name);
+  });
 });
 
 test('labels fill pages of 24', async ({ page, company, signInAs }) => {
