@@ -55,5 +55,7 @@ export const clearAlerts = () =>
 
 // Signing out or opening another organization ends the alerts. An expired session keeps them.
 useSessionStore.subscribe((now, before) => {
-  if (before.membership && now.membership?.id !== before.membership.id) void clearAlerts();
+  if (!before.membership || now.membership?.id === before.membership.id) return;
+  useAlertState.setState({ access: null });
+  void clearAlerts();
 });

@@ -1,6 +1,7 @@
 import { tmpdir } from 'node:os';
 import { listAudits } from '@fam/domain/api/audits';
 import { listDisposals } from '@fam/domain/api/disposals';
+import { listLocations } from '@fam/domain/api/references';
 import { listAssets } from '@fam/domain/api/register';
 import { countTasks, listTasks } from '@fam/domain/api/tasks';
 import { listTransfers } from '@fam/domain/api/transfers';
@@ -30,6 +31,11 @@ test('the register has a few hundred assets, in every status and condition', asy
   expect(items.filter((asset) => asset.revisions.length > 0)).toHaveLength(3);
 });
 
+test('the import puts assets in the rooms of the three sites, and adds no location', async () => {
+  const { items } = await as('viewer')(listLocations, {});
+  expect(items.filter(({ parentId }) => parentId === null)).toHaveLength(3);
+});
+
 test('there is work in every group, and the technician has only part of it', async () => {
   const [all, own] = [await as('manager')(countTasks, {}), await as('technician')(countTasks, {})];
   for (const group of ['overdue', 'thisWeek', 'later']) expect(own[group]).toBeGreaterThan(0);
@@ -52,5 +58,5 @@ test('its history runs forward over two years, in few enough writes to start qui
   expect(times).toEqual([...times].sort((a, b) => a - b));
   expect(Date.now() - times[0]).toBeGreaterThan(730 * 86_400_000);
   expect(times.at(-1)).toBeLessThan(Date.now());
-  expect(events.length).toBeLessThan(1_200);
+  expect(events.length).toBeLessThan(900);
 });
