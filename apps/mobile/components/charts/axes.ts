@@ -40,7 +40,7 @@ export function valueAxis(values: readonly number[], prefix: string, fromZero: b
     [min, max] = [Math.floor(min / step) * step, Math.ceil(max / step) * step];
   }
   const step = roundStep(max - min);
-  const [size, unit] = UNITS.find(([size]) => max >= size * 2 && step >= size / 100) ?? [1, ''];
+  const [size, unit] = UNITS.find(([size]) => max >= size * 2 && step >= size / 10) ?? [1, ''];
   const decimals = Math.max(0, -Math.floor(Math.log10(step / size) + 1e-9));
   const format = (value: number) =>
     value === 0 ? `${prefix}0` : prefix + groupDigits((value / size).toFixed(decimals)) + unit;

@@ -55,7 +55,7 @@ export function DocumentViewer({ request, onClose }: { request: DocumentRequest;
         <ScrollView maximumZoomScale={5} contentContainerClassName="flex-1">
           <Image
             source={{ uri: document.uri }}
-            alt={title}
+            accessibilityLabel={title}
             contentFit="contain"
             cachePolicy="none"
             onError={() => fail(new Error('The picture is damaged.'))}

@@ -1,19 +1,21 @@
 import { PIXELS_PER_MM } from '@fam/domain/documents/html';
 import { useImperativeHandle, useRef, useState } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { IconButton } from '@/components/kit/IconButton';
 import type { PageViewProps } from './PageView';
 
-const GUTTER = 16;
+const GUTTER = 12;
+const SCROLLBAR = 16;
 
 /** A page as a sheet of paper. Its frame runs no script; it shares the app's origin only to be measured and printed. */
 export function PageView({ page, title, fileName, ref }: PageViewProps) {
   const frame = useRef<HTMLIFrameElement>(null);
   const [contentHeight, setContentHeight] = useState(0);
+  const [room, setRoom] = useState(Infinity);
   const [zoomed, setZoomed] = useState(false);
   const width = Math.ceil(page.widthMm * PIXELS_PER_MM);
   const height = Math.max(contentHeight, page.heightMm * PIXELS_PER_MM);
-  const fit = Math.min(1, (useWindowDimensions().width - 2 * GUTTER) / width);
+  const fit = Math.min(1, room / width);
   const scale = zoomed ? 1 : fit;
 
   useImperativeHandle(ref, () => ({
@@ -27,7 +29,10 @@ export function PageView({ page, title, fileName, ref }: PageViewProps) {
   }));
 
   return (
-    <View className="flex-1">
+    <View
+      className="flex-1"
+      onLayout={({ nativeEvent: { layout } }) => setRoom(layout.width - 2 * GUTTER - SCROLLBAR)}
+    >
       <div tabIndex={0} style={{ flex: 1, overflow: 'auto', padding: GUTTER }}>
         <div
           style={{

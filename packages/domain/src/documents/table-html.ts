@@ -2,6 +2,7 @@ import { dayIn, formatDay } from '../day';
 import { LIMITS } from '../limits';
 import { fitColumns, type FittedColumn, widthsOf } from '../reports/fit-columns';
 import {
+  countRows,
   type Grid,
   labelSpan,
   type Line,
@@ -9,6 +10,7 @@ import {
   rowsLeftOut,
   shownColumns,
   subtotalGrid,
+  subtotalsTitle,
 } from '../reports/grid';
 import {
   type CellType,
@@ -87,32 +89,25 @@ function gridsOf(table: ReportTable) {
 function sectionHtml(table: ReportTable, timeZone: string, room: number) {
   const { subtotals, rows } = gridsOf(table);
   const note = rowsLeftOut(table)
-    ? `This report has ${counted(table.rowCount, 'row')}, and a PDF lists at most ${counted(LIMITS.pdfRows, 'row')}. The totals above cover them all, and the CSV lists each one.`
+    ? `This report has ${countRows(table)}, and a PDF lists at most ${counted(LIMITS.pdfRows, 'row')}. The totals above cover them all, and the CSV lists each one.`
     : table.rowCount === 0 && 'There is nothing to list.';
   return html`<section>
     <header>
-      <div>
-        <p class="organization">${table.organization}</p>
-        <h1>${table.title}</h1>
-        <p class="period">
-          ${formatPeriod(table.period)} ${table.projected && html`<span class="projection">Projection</span>`}
-        </p>
-      </div>
-      <dl>
-        <dt>Scope</dt>
-        <dd>
-          ${table.scope.length > 0 ? table.scope.map((part) => html`<div>${part}</div>`) : 'Whole organization'}
-        </dd>
-        <dt>Currency</dt>
-        <dd>${table.currency}</dd>
-        <dt>Made</dt>
-        <dd>${madeIn(timeZone, new Date(table.madeAt))}</dd>
-      </dl>
+      <p class="organization">${table.organization}</p>
+      <h1>${table.title}</h1>
+      <p class="period">
+        ${formatPeriod(table.period)} ${table.projected && html`<span class="projection">Projection</span>`}
+      </p>
+      <p class="particulars">
+        <span><b>Scope</b> ${table.scope.join(' · ') || 'Whole organization'}</span>
+        <span><b>Currency</b> ${table.currency}</span>
+        <span><b>Made</b> ${madeIn(timeZone, new Date(table.madeAt))}</span>
+      </p>
     </header>
     ${figuresHtml('boxes', table.headline, table.currency)}
     ${figuresHtml('facts', table.facts, table.currency)}
-    ${subtotals && [html`<h2>Subtotals</h2>`, gridHtml(subtotals, room)]}
-    ${subtotals && rows && html`<h2>${counted(table.rowCount, 'row')}</h2>`} ${rows && gridHtml(rows, room)}
+    ${subtotals && [html`<h2>${subtotalsTitle(table)}</h2>`, gridHtml(subtotals, room)]}
+    ${subtotals && rows && html`<h2>${countRows(table)}</h2>`} ${rows && gridHtml(rows, room)}
     ${note && html`<p class="note">${note}</p>`}
   </section>`;
 }

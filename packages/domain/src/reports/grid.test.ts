@@ -12,6 +12,8 @@ const table = {
   ],
   rows,
   rowCount: 6,
+  rowNoun: { one: 'asset', many: 'assets' },
+  groupedBy: 'Category',
   nextCursor: null,
   subtotals: Object.entries({ a: 3, b: 1, c: 2 }).map(([key, rowCount]) => ({
     key,

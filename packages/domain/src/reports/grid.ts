@@ -1,3 +1,4 @@
+import { counted } from '../text';
 import type { Cell, Column, ReportTable, Row } from './table';
 
 // A report's table as the lines that its screen and its PDF both draw.
@@ -50,11 +51,17 @@ export function rowLines(table: ReportTable, openGroup?: string): Line[] {
 /** The subtotals alone, as a table of their own that ends in the same total. */
 export function subtotalGrid(table: ReportTable): Grid {
   const named = table.columns.length;
+  const summed = shownColumns(table).filter((column) => column.summed);
   return {
     columns: [
-      { label: 'Subtotal of', type: 'text', role: 'title', at: named },
-      { label: 'Rows', type: 'count', role: 'subtitle', at: named + 1 },
-      ...shownColumns(table).filter(({ summed }) => summed),
+      { label: table.groupedBy ?? '', type: 'text', role: 'title', at: named },
+      {
+        label: table.rowNoun.many.replace(/./, (first) => first.toUpperCase()),
+        type: 'count',
+        role: summed.length > 0 ? 'subtitle' : 'figure',
+        at: named + 1,
+      },
+      ...summed,
     ],
     lines: [
       ...table.subtotals.map(({ cells, label, rowCount }): Line => ({
@@ -71,6 +78,11 @@ export function labelSpan(columns: readonly GridColumn[], { cells }: Line): numb
   const firstFilled = columns.findIndex(({ at }, index) => index > 0 && cells[at] != null);
   return firstFilled === -1 ? columns.length : firstFilled;
 }
+
+export const countRows = ({ rowCount, rowNoun }: ReportTable) => counted(rowCount, rowNoun.one, rowNoun.many);
+
+export const subtotalsTitle = ({ groupedBy }: ReportTable) =>
+  groupedBy ? `By ${groupedBy.toLowerCase()}` : 'Total';
 
 export const rowsLeftOut = ({ rows, rowCount }: ReportTable) => rows.length < rowCount;
 

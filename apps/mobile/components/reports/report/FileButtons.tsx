@@ -1,6 +1,6 @@
 import type { ReportQuery } from '@fam/domain/api/reports';
 import { LIMITS } from '@fam/domain/limits';
-import { subjectOf } from '@fam/domain/reports/grid';
+import { countRows, subjectOf } from '@fam/domain/reports/grid';
 import type { ReportKind } from '@fam/domain/reports/registry';
 import type { ReportTable } from '@fam/domain/reports/table';
 import { counted } from '@fam/domain/text';
@@ -47,11 +47,7 @@ export function FileButtons({ kind, query, table }: FileButtonsProps) {
         onPress={csv}
       />
       {choosing && (
-        <Sheet
-          title="Too long for one PDF"
-          subtitle={counted(table.rowCount, 'row')}
-          onClose={() => setChoosing(false)}
-        >
+        <Sheet title="Too long for one PDF" subtitle={countRows(table)} onClose={() => setChoosing(false)}>
           <Text>
             A PDF lists at most {counted(LIMITS.pdfRows, 'row')}. Take the subtotals as a PDF and every row as
             a CSV, which add up to the same total, or narrow the report.

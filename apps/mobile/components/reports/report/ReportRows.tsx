@@ -1,8 +1,15 @@
 import type { ReportQuery } from '@fam/domain/api/reports';
-import { rowLines, shownColumns, subtotalGrid, totalLines } from '@fam/domain/reports/grid';
+import {
+  countRows,
+  rowLines,
+  shownColumns,
+  subtotalGrid,
+  subtotalsTitle,
+  totalLines,
+} from '@fam/domain/reports/grid';
 import type { ReportKind } from '@fam/domain/reports/registry';
 import type { ReportTable } from '@fam/domain/reports/table';
-import { counted } from '@fam/domain/text';
+
 import { useState } from 'react';
 import { View } from 'react-native';
 import { Button } from '@/components/kit/Button';
@@ -21,21 +28,21 @@ interface ReportRowsProps {
 
 /** A report's subtotals, then its rows a page at a time. */
 export function ReportRows({ kind, query, table }: ReportRowsProps) {
-  const { currency, subtotals, nextCursor, rowCount } = table;
+  const { currency, subtotals, nextCursor } = table;
   const wide = useWide();
   return (
     <>
       {subtotals.length > 1 && (
         <>
           <Text variant="heading" level={2} className="-mb-1">
-            Subtotals
+            {subtotalsTitle(table)}
           </Text>
           <GridView label="Subtotals" grid={subtotalGrid(table)} currency={currency} />
         </>
       )}
       <View className="-mb-1 flex-row items-baseline justify-between">
         <Text variant="heading" level={2}>
-          {counted(rowCount, 'row')}
+          {countRows(table)}
         </Text>
         {wide && table.columns.some(({ type }) => type === 'money') && (
           <Text variant="caption">Amounts in {currency}</Text>
@@ -87,7 +94,7 @@ function NextPage({ kind, query, table, shown, draw }: NextPageProps) {
     <View role={wide ? 'row' : undefined} className="border-t border-line">
       <View role={wide ? 'cell' : undefined} className="items-center gap-2 p-3">
         <Text variant="caption" tone={error ? 'danger' : undefined}>
-          {error ? messageOf(error) : `${shown.toLocaleString('en-US')} of ${counted(table.rowCount, 'row')}`}
+          {error ? messageOf(error) : `${shown.toLocaleString('en-US')} of ${countRows(table)}`}
         </Text>
         <Button
           small
