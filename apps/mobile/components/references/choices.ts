@@ -32,7 +32,14 @@ function candidatesOf(kind: ReferenceKind, { lists, nameOf }: ReferenceIndex): C
   return lists[LIST_OF_KIND[kind]].map((entry) => ({
     value: entry.id,
     label: nameOf(kind, entry.id),
-    description: entry.archived ? 'Archived' : 'services' in entry ? entry.services.join(', ') : undefined,
+    title: 'parentId' in entry ? entry.name : undefined,
+    description: [
+      entry.archived && 'Archived',
+      'parentId' in entry && nameOf('location', entry.parentId),
+      'services' in entry && entry.services.join(', '),
+    ]
+      .filter(Boolean)
+      .join(' · '),
     retired: entry.archived,
   }));
 }

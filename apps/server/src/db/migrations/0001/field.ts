@@ -31,6 +31,7 @@ export async function createFieldTables(ddl: Ddl) {
     "gainLoss" bigint not null)`);
   for (const table of ['transfers', 'disposals']) {
     await ddl(`create index "${table}ByAsset" on ${table} ("assetId", seq)`);
+    await ddl(`create index "${table}BySeq" on ${table} ("orgId", seq)`);
     await ddl(`create index "${table}ByStatus" on ${table} ("orgId", status, seq)`);
   }
   await ddl(`create index "disposalsByDate" on disposals ("orgId", status, date, id)`);
