@@ -34,13 +34,9 @@ const sum = (measured: readonly Measured[], width: 'least' | 'wanted') =>
 function measure({ columns, lines }: Grid): Measured[] {
   return columns.map((column) => {
     const { at, type, label } = column;
-    const content =
-      type === 'date'
-        ? emsOf(WIDEST_DATE)
-        : lines.reduce(
-            (widest, { cells }) => Math.max(widest, emsOf(formatCell(cells[at] ?? null, type))),
-            0,
-          );
+    const cells = new Set(lines.map((line) => line.cells[at] ?? null));
+    const texts = type === 'date' ? [WIDEST_DATE] : [...cells].map((cell) => formatCell(cell, type));
+    const content = Math.max(0, ...texts.map(emsOf));
     const heading = Math.max(...label.split(' ').map(emsOf));
     const upTo = (limit: number) =>
       PADDING + Math.max(heading, type === 'text' ? Math.min(content, limit) : content);

@@ -23,16 +23,16 @@ export const totalLines = ({ total }: ReportTable): Line[] =>
 
 /**
  * One page of rows, each group between its heading and its subtotal. A group that the page cuts short
- * is closed by the next page, which is told of it through `openGroup`. A lone group's subtotal is the total.
+ * is closed by the next page, which is told of it through `openGroup`.
  */
 export function rowLines(table: ReportTable, openGroup?: string): Line[] {
   const subtotals = new Map(table.subtotals.map((subtotal) => [subtotal.key, subtotal]));
+  // A lone group's subtotal would repeat the total, and with nothing summed it would be blank.
+  const closed = subtotals.size > 1 && table.total !== null;
   const lines: Line[] = [];
   let open = openGroup === undefined ? undefined : subtotals.get(openGroup);
   const close = () =>
-    open &&
-    subtotals.size > 1 &&
-    lines.push({ kind: 'subtotal', label: `Subtotal, ${open.label}`, cells: open.cells });
+    open && closed && lines.push({ kind: 'subtotal', label: `Subtotal, ${open.label}`, cells: open.cells });
 
   for (const { cells, group, link } of table.rows) {
     const subtotal = group === undefined ? undefined : subtotals.get(group);

@@ -1,4 +1,5 @@
 import type { Breakdowns, Summary } from '@fam/domain/api/reports';
+import { useState } from 'react';
 import { View } from 'react-native';
 import { cn } from '@/components/kit/cn';
 import { ErrorState } from '@/components/kit/ErrorState';
@@ -24,6 +25,8 @@ interface DashboardProps {
 
 export function Dashboard({ viewpoint, summary, breakdowns }: DashboardProps) {
   const wide = useWide();
+// The table's seven columns need the whole width.
+const [asTable, setAsTable] = useState(false);
   if (summary.error)
     return (
       <ErrorState title="The figures could not be loaded" error={summary.error} onRetry={summary.refetch} />
@@ -45,9 +48,8 @@ export function Dashboard({ viewpoint, summary, breakdowns }: DashboardProps) {
         </View>
       )}
       <View className={cn('gap-4', wide && 'flex-row flex-wrap')}>
-        <View className={cn(wide && 'min-w-[520px] flex-[2]')}>
-          <TrendCard viewpoint={viewpoint} />
-        </View>
+        <View className={cn(wide && (asTable ? 'w-full' : 'min-w-[520px] flex-[2]'))}>
+<TrendCard viewpoint={viewpoint} asTable={asTable} onToggle={() => setAsTable(!asTable)} /></View>
         <View className={cn('gap-4', wide && 'min-w-[300px] flex-1')}>
           <MonthEndCard viewpoint={viewpoint} />
           {breakdowns.data && (

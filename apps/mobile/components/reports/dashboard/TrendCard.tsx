@@ -11,10 +11,16 @@ import { Figures } from '../Figures';
 import { TrendChart } from './TrendChart';
 import { TrendTable } from './TrendTable';
 
-export function TrendCard({ viewpoint }: { viewpoint: Viewpoint }) {
+interface TrendCardProps {
+ viewpoint: Viewpoint;
+ asTable: boolean;
+ onToggle: () => void;
+}
+
+export function TrendCard({ viewpoint, asTable, onToggle }: TrendCardProps) {
   const { today, organization } = useOrganization();
   const [range, setRange] = useState<TrendRange>('year');
-  const [asTable, setAsTable] = useState(false);
+  
   const months = trendMonths(range, viewpoint.asOf ?? today, organization.fiscalStartMonth);
   const { data: summary, error, isPrevious, refetch } = useSummary(viewpoint, months);
 
@@ -26,7 +32,7 @@ export function TrendCard({ viewpoint }: { viewpoint: Viewpoint }) {
       action={{
         label: asTable ? 'Chart' : 'Table',
         icon: asTable ? 'analytics-outline' : 'grid-outline',
-        onPress: () => setAsTable(!asTable),
+        onPress: onToggle,
       }}
     >
       <Segmented

@@ -38,8 +38,8 @@ function LedgerLine({ line, columns, currency }: LedgerProps & { line: Line }) {
         role !== 'figure' && isNumeric(column.type) ? `${column.label}: ${textOf(column)}` : textOf(column),
       )
       .join(' · ');
-  // The main figure is named again among the details, since a line has no column headings.
-  const details = filled.filter(({ role }) => role !== 'title' && role !== 'subtitle');
+  // The main amount is named again among the details, where the other amounts lead up to it.
+  const details = filled.filter(({ role, type }) => !role || (role === 'figure' && type === 'money'));
   const link = line.kind === 'row' ? line.link : undefined;
   const openRecord = openLink(link);
   const weight = line.kind !== 'row' && 'font-bold';
