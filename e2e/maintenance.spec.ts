@@ -1,10 +1,11 @@
 import { logUsage } from '@fam/domain/api/assets';
 import { createPlan } from '@fam/domain/api/plans';
 import { createProvider } from '@fam/domain/api/references';
-import { completeTask, getTask } from '@fam/domain/api/tasks';
+import { completeTask, getTask, listTasks, serviceHistory } from '@fam/domain/api/tasks';
 import { addDays, dayIn, formatDay } from '@fam/domain/day';
 import type { Company } from '@fam/server/testing/company';
 import { AssetDetailPage } from './pages/asset-detail-page';
+import { SyncPage } from './pages/sync-page';
 import { TasksPage } from './pages/tasks-page';
 import { expectAccessible } from './support/axe';
 import { expect, test } from './support/fixtures';
@@ -163,4 +164,35 @@ test('notes stay in view when someone else completes the task first', async ({ p
   await expect(app.fact('Completed by')).toContainText(company.admin.email);
   await expect(app.field('Work notes')).toHaveValue('Seal is weeping.');
   expect((await company.admin.call(getTask, { params })).notes).toBe('Done.');
+});
+
+test('offline, a technician completes a task never opened before, and it lands once', async ({
+  page,
+  company,
+  signInAs,
+}) => {
+  const { assetId } = await addPlan(company, 'Inspect hoist', -2, {
+    assigneeId: company.technician.member.id,
+  });
+  const [app, sync] = [new TasksPage(page), new SyncPage(page)];
+  await signInAs('technician', 'unsent');
+  await sync.waitForCopy();
+  await sync.goOffline();
+  await expect(app.tabBadge).toHaveText('1');
+  await app.tab('Tasks').click();
+  await app.task('Inspect hoist').click();
+  await app.complete({ Cost: '40', 'Completion date': inDays(-1) });
+  const next = new RegExp(`Due ${formatDay(inDays(29))}`);
+  await expect(app.tasks).toHaveText([next]);
+  await expect(app.tasks).toContainText('Pending sync');
+  await expect(app.tabBadge).toHaveCount(0);
+
+  await sync.reconnectAndSend();
+  await expect(app.tasks).not.toContainText('Pending sync');
+  await expect(app.tasks).toHaveText([next]);
+  const { manager } = company;
+  expect((await manager.call(serviceHistory, { params: { id: assetId } })).items).toMatchObject([
+    { cost: '40.00', endedOn: inDays(-1) },
+  ]);
+  expect((await manager.call(listTasks)).items).toMatchObject([{ dueDate: inDays(29) }]);
 });
