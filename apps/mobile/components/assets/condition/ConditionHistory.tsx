@@ -25,7 +25,7 @@ function ConditionRow({ event: { type, after, actorEmail, at } }: { event: Activ
         <Text variant="caption">
           {formatInstant(at)} · {actorEmail}
         </Text>
-        {after?.note ? <Text className="text-[14px]">{String(after.note)}</Text> : null}
+        {after?.note ? <Text className="text-[14px] leading-[20px]">{String(after.note)}</Text> : null}
       </View>
       {condition && <ConditionBadge condition={condition} />}
     </View>

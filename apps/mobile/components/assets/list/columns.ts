@@ -13,8 +13,8 @@ export function useRowLayout(): RowLayout {
 export const CELLS = {
   row: 'flex-row items-center gap-3 px-4',
   tag: 'w-[88px]',
-  name: 'flex-[3]',
-  place: 'flex-[2]',
+  name: 'flex-[6]',
+  place: 'flex-[5]',
   condition: 'w-[72px] items-start',
   purchaseDate: 'w-[84px]',
   cost: 'min-w-[96px] items-end',

@@ -46,7 +46,7 @@ export function ReadingRow({ asset, entry, latest }: ReadingRowProps) {
         <Text variant="caption">
           {[formatDay(entry.date), nameOf('member', entry.actorId)].filter(Boolean).join(' · ')}
         </Text>
-        {note ? <Text className="text-[14px]">{note}</Text> : null}
+        {note ? <Text className="text-[14px] leading-[20px]">{note}</Text> : null}
       </View>
       {latest && can('manageAssets') && asset.status !== 'disposed' && (
         <Button label="Void" variant="secondary" small onPress={() => setVoiding(true)} />

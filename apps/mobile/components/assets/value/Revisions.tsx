@@ -48,7 +48,7 @@ export function Revisions({ asset }: { asset: Asset }) {
         <View key={revision.id} testID="revision" className="flex-row items-center gap-2">
           <View className="flex-1">
             <Text variant="strong">From {formatDay(revision.effectiveDate)}</Text>
-            <Text className="text-[14px]">{describe(revision)}</Text>
+            <Text className="text-[14px] leading-[20px]">{describe(revision)}</Text>
             <Text variant="caption">{revision.reason}</Text>
           </View>
           {can('manageAssets') && withdrawalProblems(asset, revision.id, books).length === 0 && (

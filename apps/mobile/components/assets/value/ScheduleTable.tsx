@@ -7,7 +7,7 @@ import { Text } from '@/components/kit/Text';
 import { useWide } from '@/components/kit/useWide';
 import { useOrganization } from '@/context/organization';
 
-const CHARACTER_WIDTH = 8;
+const CHARACTER_WIDTH = 7.5;
 
 /** Periods with their total. Long amounts scroll sideways rather than break. */
 export function ScheduleTable({ periods, by }: { periods: SchedulePeriod[]; by: 'year' | 'month' }) {
@@ -26,11 +26,12 @@ export function ScheduleTable({ periods, by }: { periods: SchedulePeriod[]; by: 
     ...(periods.some(({ adjustments }) => adjustments !== 0) ? ([['adjustments', 'Adjusted']] as const) : []),
     ['closing', 'Closing'] as const,
   ];
+  const heading = { minWidth: by === 'year' ? 54 : 64 };
   const cell = { minWidth: money(total.opening).length * CHARACTER_WIDTH };
 
   const row = (label: string, amounts: Record<keyof typeof total, Minor>, box: string, strong: boolean) => (
     <View key={label} role="row" className={cn('flex-row items-center gap-1 px-2 py-2', box)}>
-      <Text role="rowheader" className="w-[66px] font-semibold text-[13px]">
+      <Text role="rowheader" style={heading} className="font-semibold text-[13px]">
         {label}
       </Text>
       {columns.map(([part]) => (
@@ -51,7 +52,7 @@ export function ScheduleTable({ periods, by }: { periods: SchedulePeriod[]; by: 
     <ScrollView horizontal tabIndex={0} className="-mx-2" contentContainerClassName="grow">
       <View role="table" aria-label="Depreciation schedule" className="grow">
         <View role="row" className="flex-row gap-1 px-2 pb-1">
-          <Text role="columnheader" variant="label" className="w-[66px]">
+          <Text role="columnheader" variant="label" style={heading}>
             {by}
           </Text>
           {columns.map(([part, label]) => (

@@ -21,7 +21,8 @@ function captionOn(day: Day, today: Day, { purchaseDate, disposalDate }: Terms):
 export function ValueCurve({ terms }: { terms: Terms }) {
   const { books, today, money } = useOrganization();
   const [chosen, setChosen] = useState<Day | null>(null);
-  const day = chosen ?? today;
+  const usual = terms.disposalDate ?? today;
+  const day = chosen ?? usual;
 
   const { points, ...chart } = useMemo(() => {
     const points = valueCurve(terms, today);
@@ -69,9 +70,17 @@ export function ValueCurve({ terms }: { terms: Terms }) {
         <Text variant="caption" className="shrink">
           {chart.marked < points.length - 1
             ? 'The dot is today. Dashes are still to come.'
-            : 'The whole life so far.'}
+            : 'Touch the curve for the value on a date.'}
         </Text>
-        {day !== today && <Button label="Today" variant="plain" small onPress={() => setChosen(null)} />}
+        {day !== usual && (
+          <Button
+            label="Reset"
+            aria-label="Reset the date"
+            variant="plain"
+            small
+            onPress={() => setChosen(null)}
+          />
+        )}
       </View>
     </>
   );

@@ -14,6 +14,9 @@ function lifeCaption({ inServiceDate }: Terms, used: number, life: number, today
   return `${used} of ${counted(life, 'month')} used`;
 }
 
+/** Past this many characters an amount takes a row of its own, or smaller type, rather than break. */
+const LONG_AMOUNT = 15;
+
 /** Today's book value and what makes it up: the head of a record, and the form's preview. */
 export function ValueSummary({ terms, action }: { terms: Terms; action?: ReactNode }) {
   const { today, money } = useOrganization();
@@ -21,14 +24,20 @@ export function ValueSummary({ terms, action }: { terms: Terms; action?: ReactNo
   const { nextCharge, fullyDepreciatedOn, monthsUsed, usefulLifeMonths } = standing;
   const { disposalDate } = terms;
   const value = money(standing.bookValue);
+  const amount = { numeric: true, full: money(terms.cost).length > LONG_AMOUNT };
 
   return (
     <View className="gap-4">
       <View className="gap-2">
-        <View className="flex-row flex-wrap items-center justify-between gap-x-2">
+        <View className="flex-row flex-wrap items-center justify-between gap-2">
           <View className="max-w-full">
             <Text variant="label">{disposalDate ? 'Book value at disposal' : 'Book value today'}</Text>
-            <Text testID="book-value" variant={value.length > 15 ? 'title' : 'display'} numeric selectable>
+            <Text
+              testID="book-value"
+              variant={value.length > LONG_AMOUNT ? 'title' : 'display'}
+              numeric
+              selectable
+            >
               {value}
             </Text>
           </View>
@@ -52,9 +61,9 @@ export function ValueSummary({ terms, action }: { terms: Terms; action?: ReactNo
       </View>
       <FactGrid
         facts={[
-          { label: 'Cost', value: money(terms.cost), numeric: true },
-          { label: 'Depreciation to date', value: money(standing.accumulatedDepreciation), numeric: true },
-          { label: 'Monthly charge', value: nextCharge ? money(nextCharge.amount) : 'None', numeric: true },
+          { label: 'Cost', value: money(terms.cost), ...amount },
+          { label: 'Depreciation to date', value: money(standing.accumulatedDepreciation), ...amount },
+          { label: 'Monthly charge', value: nextCharge ? money(nextCharge.amount) : 'None', ...amount },
           disposalDate
             ? { label: 'Disposed of', value: formatDay(disposalDate) }
             : {
