@@ -57,7 +57,7 @@ export function Decision({ request }: { request: Request }) {
   return (
     <View className="gap-2">
       {ownRequest && <Text variant="caption">{ownRequest.message}</Text>}
-      <View className="flex-row gap-3">
+      <View className="w-full max-w-sm flex-row gap-3 self-end">
         {button('reject', 'Reject')}
         {button('approve', 'Approve')}
       </View>

@@ -20,7 +20,11 @@ export function RequestCard({ request, children }: { request: Request; children:
         {children}
         <PendingMark id={request.id} className="self-start" />
       </View>
-      {isDisposal(request) ? <DisposalFacts disposal={request} /> : <TransferFacts transfer={request} />}
+      {isDisposal(request) ? (
+        <DisposalFacts disposal={request} wideColumns={4} />
+      ) : (
+        <TransferFacts transfer={request} />
+      )}
       <Signatures request={request} />
       {request.status === 'pending' && can('manageAssets') && <Decision request={request} />}
     </Card>

@@ -18,10 +18,11 @@ export const outcomeFacts = (
   },
 ];
 
-export function DisposalFacts({ disposal }: { disposal: Disposal }) {
+export function DisposalFacts({ disposal, wideColumns }: { disposal: Disposal; wideColumns?: number }) {
   const { money } = useOrganization();
   return (
     <FactGrid
+      wideColumns={wideColumns}
       facts={[
         { label: 'Method', value: METHOD_LABELS[disposal.method] },
         { label: 'Disposal date', value: formatDay(disposal.date) },

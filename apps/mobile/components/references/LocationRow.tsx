@@ -2,6 +2,7 @@ import type { Location } from '@fam/domain/references/records';
 import { counted } from '@fam/domain/text';
 import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
+import { cn } from '@/components/kit/cn';
 import { Icon } from '@/components/kit/Icon';
 import { IconButton } from '@/components/kit/IconButton';
 import { Text } from '@/components/kit/Text';
@@ -55,17 +56,20 @@ export function LocationRow({ location, totals, indented, branch, onEdit }: Loca
         </View>
       )}
       <Touchable
-        className="min-h-[60px] flex-1 flex-row items-center gap-3 rounded-2xl py-2.5 pr-3"
+        className={cn(
+          'min-h-[60px] flex-1 justify-center rounded-2xl py-2.5 pr-3',
+          wide && 'flex-row items-center gap-3',
+        )}
         onPress={() => navigation.navigate('AssetSelection', { title: tree.pathOf(id), locationId: id })}
       >
-        <View className="flex-1 items-start">
+        <View className={cn(wide && 'flex-1')}>
           <Text variant="strong">{name}</Text>
           {showsPath && <Text variant="caption">{nameOf('location', parentId)}</Text>}
-          <PendingMark id={id} className="mt-1" />
+          <PendingMark id={id} className="my-1 self-start" />
         </View>
         {totals && (
-          <View className="items-end">
-            <Text variant="strong" numeric className="text-[14px]">
+          <View className={wide ? 'items-end' : 'flex-row flex-wrap items-baseline gap-x-2'}>
+            <Text variant={wide ? 'strong' : 'body'} numeric className="text-[14px]">
               {money(totals.bookValue)}
             </Text>
             <Text variant="caption">{counted(totals.assetCount, 'asset')}</Text>

@@ -23,6 +23,7 @@ export function TransferFacts({ transfer }: { transfer: Transfer }) {
   const [relocates, reassigns] = [fromLocationId !== toLocationId, fromDeptId !== toDeptId];
   return (
     <FactGrid
+      wideColumns={4}
       facts={[
         relocates && { label: 'From location', value: <Place id={fromLocationId} /> },
         relocates && { label: 'To location', value: <Place id={toLocationId} /> },
