@@ -1,15 +1,13 @@
 import { type Asset, CONDITION_LABELS } from '@fam/domain/assets/asset';
 import { formatDay } from '@fam/domain/day';
-import { Fragment } from 'react';
 import { View } from 'react-native';
+import { SectionRows } from '@/components/assets/detail/SectionRows';
 import { Button } from '@/components/kit/Button';
-import { Divider } from '@/components/kit/Card';
 import { SectionCard } from '@/components/kit/SectionCard';
 import { Text } from '@/components/kit/Text';
 import { useOrganization } from '@/context/organization';
 import { useReferences } from '@/hooks/useReferences';
 import { useServiceHistory } from '@/hooks/useTasks';
-import { ReadNote } from './ReadNote';
 import { joined } from './wording';
 
 /** All the maintenance and services done on an asset, latest first. */
@@ -20,11 +18,9 @@ export function ServiceHistory({ asset }: { asset: Asset }) {
 
   return (
     <SectionCard title="Service history" icon="construct-outline" testID="service-history" collapsible>
-      {history.items.length === 0 && <ReadNote read={history} empty="No work has been completed yet." />}
-      {history.items.map((work, index) => (
-        <Fragment key={work.id}>
-          {index > 0 && <Divider />}
-          <View testID="work-done">
+      <SectionRows read={history} empty="No work has been completed yet.">
+        {history.items.map((work) => (
+          <View key={work.id} testID="work-done">
             <View className="flex-row gap-3">
               <Text variant="strong" className="flex-1">
                 {work.title}
@@ -39,13 +35,15 @@ export function ServiceHistory({ asset }: { asset: Asset }) {
               {joined(
                 work.endedOn && formatDay(work.endedOn),
                 nameOf('provider', work.providerId) || nameOf('member', work.completedBy),
-                work.conditionAfter && `Condition after: ${CONDITION_LABELS[work.conditionAfter]}`,
               )}
             </Text>
+            {work.conditionAfter && (
+              <Text variant="caption">Condition after: {CONDITION_LABELS[work.conditionAfter]}</Text>
+            )}
             {work.notes ? <Text className="pt-1">{work.notes}</Text> : null}
           </View>
-        </Fragment>
-      ))}
+        ))}
+      </SectionRows>
       {history.hasMore && (
         <Button
           label="Show earlier work"

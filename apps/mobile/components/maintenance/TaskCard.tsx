@@ -6,6 +6,7 @@ import { Card } from '@/components/kit/Card';
 import { Icon } from '@/components/kit/Icon';
 import { IconTile } from '@/components/kit/IconTile';
 import { Text } from '@/components/kit/Text';
+import { useWide } from '@/components/kit/useWide';
 import { useOrganization } from '@/context/organization';
 import { useReferences } from '@/hooks/useReferences';
 import { TaskBadges } from './TaskBadges';
@@ -15,6 +16,7 @@ export const TaskCard = memo(function TaskCard({ task }: { task: Task }) {
   const navigation = useNavigation();
   const { can } = useOrganization();
   const { nameOf } = useReferences();
+  const wide = useWide();
   const people = joined(
     nameOf('provider', task.providerId),
     can('allTasks') && (task.assigneeId ? nameOf('member', task.assigneeId) : 'Unassigned'),
@@ -36,9 +38,10 @@ export const TaskCard = memo(function TaskCard({ task }: { task: Task }) {
             </Text>
           ) : null}
         </View>
+        {wide && <TaskBadges task={task} />}
         <Icon name="chevron-forward" size={18} color="quiet" />
       </View>
-      <TaskBadges task={task} />
+      {!wide && <TaskBadges task={task} />}
     </Card>
   );
 });

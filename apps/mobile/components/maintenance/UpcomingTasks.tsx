@@ -1,8 +1,7 @@
 import type { Asset } from '@fam/domain/assets/asset';
 import { useNavigation } from '@react-navigation/native';
-import { Fragment } from 'react';
 import { View } from 'react-native';
-import { Divider } from '@/components/kit/Card';
+import { SectionRows } from '@/components/assets/detail/SectionRows';
 import { Icon } from '@/components/kit/Icon';
 import { SectionCard } from '@/components/kit/SectionCard';
 import { Text } from '@/components/kit/Text';
@@ -10,7 +9,6 @@ import { Touchable } from '@/components/kit/Touchable';
 import { useOrganization } from '@/context/organization';
 import { useReferences } from '@/hooks/useReferences';
 import { useAssetTasks } from '@/hooks/useTasks';
-import { ReadNote } from './ReadNote';
 import { TaskBadges } from './TaskBadges';
 import { joined, repeatText } from './wording';
 
@@ -24,16 +22,13 @@ export function UpcomingTasks({ asset }: { asset: Asset }) {
 
   return (
     <SectionCard title="Upcoming tasks" icon="calendar-outline" testID="upcoming-tasks" collapsible>
-      {tasks.items.length === 0 && (
-        <ReadNote
-          read={tasks}
-          empty={can('allTasks') ? 'No maintenance or service is scheduled.' : 'None is assigned to you.'}
-        />
-      )}
-      {tasks.items.map((task, index) => (
-        <Fragment key={task.id}>
-          {index > 0 && <Divider />}
+      <SectionRows
+        read={tasks}
+        empty={can('allTasks') ? 'No maintenance or service is scheduled.' : 'None is assigned to you.'}
+      >
+        {tasks.items.map((task) => (
           <Touchable
+            key={task.id}
             testID="task"
             className="flex-row items-center gap-3"
             onPress={() => navigation.navigate('Task', { id: task.id })}
@@ -50,8 +45,8 @@ export function UpcomingTasks({ asset }: { asset: Asset }) {
             </View>
             <Icon name="chevron-forward" size={18} color="quiet" />
           </Touchable>
-        </Fragment>
-      ))}
+        ))}
+      </SectionRows>
     </SectionCard>
   );
 }

@@ -25,8 +25,17 @@ import { submit } from '@/lib/sync/submit';
 
 const INTERVALS = optionsOf({ intervalDays: 'By days', intervalUsage: 'By usage' });
 
-// A task that waits for a reading has no due date.
-const planForm = planFields.extend({ nextDue: planFields.shape.nextDue.nullable() });
+type Interval = (typeof INTERVALS)[number]['value'];
+
+const planForm = (interval: Interval) =>
+  planFields
+    // A task that waits for a reading has no due date.
+    .extend({ nextDue: planFields.shape.nextDue.nullable() })
+    .refine((plan) => plan[interval] !== null, {
+      path: [interval],
+      error: 'Interval is required.',
+      when: () => true,
+    });
 
 export function PlanFormScreen({ route }: ScreenProps<'PlanForm'>) {
   const { assetId, planId } = route.params;
@@ -37,9 +46,7 @@ export function PlanFormScreen({ route }: ScreenProps<'PlanForm'>) {
 function PlanForm({ title, asset, task }: WorkFormProps) {
   const navigation = useNavigation();
   const { today, books } = useOrganization();
-  const [interval, setInterval] = useState<'intervalDays' | 'intervalUsage'>(
-    task?.intervalUsage ? 'intervalUsage' : 'intervalDays',
-  );
+  const [interval, setInterval] = useState<Interval>(task?.intervalUsage ? 'intervalUsage' : 'intervalDays');
   const initial = {
     title: task?.title ?? '',
     intervalDays: task?.intervalDays ?? null,
@@ -51,8 +58,7 @@ function PlanForm({ title, asset, task }: WorkFormProps) {
   const form = useForm({
     defaultValues: initial,
     resolver: zodResolver(
-      withRules(planForm, (plan) => {
-        if (plan[interval] === null) return [{ field: interval, message: 'Interval is required.' }];
+      withRules(planForm(interval), (plan) => {
         const threshold = plan.intervalUsage && (task?.threshold ?? null);
         return planProblems(asset, { ...plan, dueDate: plan.nextDue, threshold }, task, books);
       }),
@@ -63,7 +69,7 @@ function PlanForm({ title, asset, task }: WorkFormProps) {
   const metered = asset.usageUnit !== 'none';
   const waiting = byUsage && task?.dueDate === null;
 
-  const chooseInterval = (chosen: typeof interval) => {
+  const chooseInterval = (chosen: Interval) => {
     if (chosen === interval) return;
     form.setValue(interval, null, { shouldDirty: true });
     form.clearErrors(interval);
