@@ -1,3 +1,4 @@
+import { openAudit } from '@fam/domain/api/audits';
 import * as api from '@fam/domain/api/references';
 import { approveTransfer, rejectTransfer, requestTransfer } from '@fam/domain/api/transfers';
 import { LISTS } from '@fam/domain/references/records';
@@ -90,6 +91,13 @@ describeServer('reference lists', (server) => {
     const move = await transfer(await company.readAsset(asset.id), { toLocationId: yard.id });
     await company.manager.call(approveTransfer, { params: move, body: {} });
     expect(await remove('locations', shed)).toEqual({ outcome: 'archived' });
+    expect(await remove('locations', company.location)).toEqual({ outcome: 'archived' });
+  });
+
+  test('an audit of an empty location counts as use', async () => {
+    await company.auditor.call(openAudit, {
+      body: { name: 'Spot check', locationIds: [company.location.id] },
+    });
     expect(await remove('locations', company.location)).toEqual({ outcome: 'archived' });
   });
 

@@ -32,3 +32,8 @@ test('each stay ends where the next begins, and the last at the disposal', () =>
 test('the first place is not guessed while earlier moves are unread', () => {
   expect(spans(staysOf(asset, moves.slice(0, 1), { hasMore: true }))).toEqual([['shed', '2025-06-01', null]]);
 });
+
+test('a disposal dated before the last move does not run that stay backwards', () => {
+  const disposed = { ...asset, movedOn: '2025-06-01', disposalDate: '2025-05-20' };
+  expect(spans(staysOf(disposed, moves))[0]).toEqual(['shed', '2025-06-01', '2025-06-01']);
+});

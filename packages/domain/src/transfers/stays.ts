@@ -15,7 +15,10 @@ export interface Stay {
 
 /** Where an asset has been, latest first, from its approved transfers in that order. */
 export function staysOf(asset: Asset, moves: readonly Transfer[], { hasMore = false } = {}): Stay[] {
-  const endOf = (index: number) => moves[index - 1]?.movedOn ?? asset.disposalDate;
+  // A disposal can be dated before the last move, but no stay ends before it begins.
+  const { disposalDate, movedOn } = asset;
+  const lastDay = disposalDate && movedOn && disposalDate < movedOn ? movedOn : disposalDate;
+  const endOf = (index: number) => moves[index - 1]?.movedOn ?? lastDay;
   const stays = moves.map((transfer, index): Stay => ({
     locationId: transfer.toLocationId,
     departmentId: transfer.toDeptId,

@@ -22,7 +22,6 @@ export function ApprovalsScreen({ navigation }: ScreenProps<'Approvals'>) {
       {...requests}
       title="Approvals"
       subtitle="Transfers and disposals, latest first"
-      width="narrow"
       keyOf={({ id }) => id}
       onRefresh={refetch}
       onEndReached={loadMore}
