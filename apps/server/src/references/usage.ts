@@ -42,7 +42,7 @@ export async function heldAssetsBy({ db, org }: Scope, locationIds: string[], da
     .selectFrom('transfers')
     .where('transfers.orgId', '=', org.id)
     .where('transfers.movedOn', 'is not', null);
-  const queries = [
+  const queries: { limit(rows: number): { executeTakeFirst(): Promise<unknown> } }[] = [
     moves
       .where(among(db, 'toLocationId', locationIds))
       .where('movedOn', '<=', day)
