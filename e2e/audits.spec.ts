@@ -1,6 +1,7 @@
 import { closeAudit, openAudit } from '@fam/domain/api/audits';
 import type { Company } from '@fam/server/testing/company';
 import { AuditPage } from './pages/audit-page';
+import { SyncPage } from './pages/sync-page';
 import { expectAccessible } from './support/axe';
 import { expect, test } from './support/fixtures';
 
@@ -71,23 +72,26 @@ test('scans count once, a stranger is unexpected, and a condition reaches the as
 
 test('closing needs a connection, and a mark that arrives after it is refused in plain sight', async ({
   page,
-  context,
   company,
   signInAs,
 }) => {
   const app = new AuditPage(page);
   await roomOfThree(company);
   const audit = await open(company);
-  await signInAs('auditor', `audits/${audit.id}`);
+  const device = new SyncPage(page);
+  await signInAs('auditor', 'unsent');
+  await device.waitForCopy();
+  await app.tab('Audits').click();
+  await app.row('Year-end count').click();
   await expect(app.line('A-0001')).toBeVisible();
-  await context.setOffline(true);
+  await device.goOffline();
   await expect(app.text('Closing the audit needs a connection')).toBeVisible();
   await expect(app.button('Close audit')).toBeDisabled();
   await app.box('Found', 'A-0001').click();
   await expect(app.line('A-0001')).toContainText('Pending sync');
 
   await company.admin.call(closeAudit, { params: audit, body: {} });
-  await context.setOffline(false);
+  await device.goOnline();
   await expect(app.line('A-0001')).toContainText('Not saved');
 });
 

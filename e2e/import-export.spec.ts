@@ -14,10 +14,10 @@ test('acceptance check 10: a 10-row file with 2 invalid rows creates 8 assets an
 }) => {
   const app = new ImportPage(page);
   await app.choose(sampleFile('ten-rows-two-bad.csv'));
-  await expect(app.fact('Total cost')).toContainText('$81,850.49');
+  await expect(app.totalCost).toContainText('$81,850.49');
   await expect(app.fact('New locations')).toContainText('Depot, Head office');
   await expectAccessible(page);
-  await app.button('Import 8 assets').click();
+  await app.button('Import 8 assets, skip 2 rows').click();
 
   await expect(app.text('8 assets created')).toBeVisible();
   await expect(app.rowErrors).toHaveText([
@@ -39,8 +39,9 @@ test('dates that fit both orders wait for a choice', async ({ page, company }) =
   await expect(app.firstAssets).toContainText('4 Mar 2024');
   await app.choice('Day first').click();
   await expect(app.firstAssets).toContainText('3 Apr 2024');
+  await app.choice('1 row skipped').click();
   await expect(app.rowErrors).toHaveText([/Row 3.*already in the register/]);
-  await app.button('Import 1 asset').click();
+  await app.button('Import 1 asset, skip 1 row').click();
   await expect(app.text('1 asset created')).toBeVisible();
   expect((await company.admin.call(listAssets)).items[0]).toMatchObject({
     tag: 'A-1',
@@ -54,7 +55,7 @@ test('a file that is not UTF-8 names the encoding, and reads once one is chosen'
   await expect(app.text('text encoding is not UTF-8')).toBeVisible();
   await app.select('Text encoding', 'Western European (Windows-1252)');
   await expect(app.firstAssets).toContainText('K-1 · Fräse');
-  await expect(app.fact('Total cost')).toContainText('$99,234.56');
+  await expect(app.totalCost).toContainText('$99,234.56');
   await expect(app.choice('Comma')).toBeChecked();
 });
 
@@ -73,7 +74,7 @@ test('columns can be remapped, and a field can take one value for the whole file
   await app.mapping('cost').click();
   await app.select('Column', 'D: Paid');
   await app.answer('Apply');
-  await expect(app.fact('Total cost')).toContainText('$1,000.00');
+  await expect(app.totalCost).toContainText('$1,000.00');
   await expect(app.firstAssets).toContainText(/FA-0010 · Van.*120 months/);
 });
 

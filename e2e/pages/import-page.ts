@@ -7,6 +7,7 @@ export const sampleFile = (name: string) =>
 export class ImportPage extends AppPage {
   readonly rowErrors = this.page.getByTestId('row-error');
   readonly firstAssets = this.page.getByTestId('first-assets');
+  readonly totalCost = this.page.getByTestId('stat-Total cost');
   mapping = (field: string) => this.page.getByTestId(`mapping-${field}`).getByRole('button');
   choice = (name: string) => this.page.getByRole('radio', { name });
 

@@ -20,7 +20,7 @@ export function AuditsScreen() {
     <>
       <PagedList
         title="Audits"
-        subtitle="Confirm that each asset is there, and in what condition"
+        subtitle="What is there, and in what condition"
         add={audits.items.length > 0 && add}
         header={<SavedAt at={audits.savedAt} />}
         items={audits.items}

@@ -13,7 +13,7 @@ const consequences = ({ counts: { unchecked } }: Audit) =>
       : 'Every asset has been checked.',
     'Recorded conditions go on the assets, and the report can no longer change.',
     'Other devices may hold marks that they have not sent; those will be refused.',
-  ].join(' ');
+  ].join('\n\n');
 
 export function CloseAuditButton({ id, onClosed }: { id: string; onClosed: () => void }) {
   const { busy, run } = useAction();

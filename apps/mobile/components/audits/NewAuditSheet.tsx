@@ -5,6 +5,7 @@ import { useForm } from 'react-hook-form';
 import { FormSheet } from '@/components/kit/form/FormSheet';
 import { PickerField } from '@/components/kit/form/PickerField';
 import { TextField } from '@/components/kit/form/TextField';
+import { choicesOf } from '@/components/references/choices';
 import { startAudit } from '@/hooks/useAudits';
 import { useReferences } from '@/hooks/useReferences';
 
@@ -15,19 +16,12 @@ export function NewAuditSheet({
   onOpened: (id: string) => void;
   onClose: () => void;
 }) {
-  const { lists, tree, isLoading } = useReferences();
+  const references = useReferences();
   const form = useForm({ resolver: zodResolver(newAudit), defaultValues: { name: '', locationIds: [] } });
   // An archived location can still hold assets, and those need counting too.
   const options = useMemo(
-    () =>
-      lists.locations
-        .map(({ id, archived }) => ({
-          value: id,
-          label: tree.pathOf(id),
-          description: archived ? 'Archived' : undefined,
-        }))
-        .sort((a, b) => a.label.localeCompare(b.label)),
-    [lists, tree],
+    () => choicesOf('location', references, [...references.locations.keys()]),
+    [references],
   );
   return (
     <FormSheet
@@ -46,7 +40,7 @@ export function NewAuditSheet({
         required
         multiple
         options={options}
-        isLoading={isLoading}
+        isLoading={references.isLoading}
       />
     </FormSheet>
   );

@@ -24,7 +24,7 @@ function wordOn(tag: string, line: AuditLine | null): Word {
   if (!line)
     return {
       tone: 'good',
-      message: `${tag} is recorded on this device, and will be sent when you are online.`,
+      message: `${tag} is recorded on this device, and waits to be sent.`,
     };
   if (line.result === 'found') return { tone: 'good', message: `Found ${line.tag}, ${line.name}.` };
   if (line.result === 'not_counted')
@@ -39,6 +39,7 @@ export function ScanSheet({ audit, onClose }: { audit: Audit; onClose: () => voi
   function record(tag: string) {
     const fault = auditMark.safeParse({ tag }).error?.issues[0];
     if (fault) return setWord({ tone: 'danger', message: `That code is not an asset tag. ${fault.message}` });
+    setWord({ tone: 'neutral', message: `Recording ${tag}…` });
     void markTagFound(audit.id, tag).then(
       (line) => setWord(wordOn(tag, line)),
       (error: unknown) =>

@@ -3,6 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { Button } from '@/components/kit/Button';
 import { IconButton } from '@/components/kit/IconButton';
 import { Notice } from '@/components/kit/Notice';
+import { Text } from '@/components/kit/Text';
 import type { ImportOutcome } from '@/hooks/useImport';
 import { ImportTotals } from './ImportTotals';
 import { SkippedRowsPage } from './SkippedRowsPage';
@@ -37,7 +38,12 @@ export function ImportResult({
       }
     >
       <Notice tone="good" title={`${counted(created, 'asset')} created`} message={advice} />
-      <ImportTotals label="Created" count={created} totalCost={totalCost} errors={errors} />
+      <ImportTotals label="Created" count={created} totalCost={totalCost} />
+      {errors.length > 0 && (
+        <Text variant="heading" level={2} className="pt-2">
+          {counted(errors.length, 'row')} skipped
+        </Text>
+      )}
     </SkippedRowsPage>
   );
 }

@@ -1,6 +1,5 @@
-import type { ListedError } from '@fam/domain/csv/reader';
-import { Card } from '@/components/kit/Card';
-import { FactGrid } from '@/components/kit/FactGrid';
+import { Grid } from '@/components/kit/Grid';
+import { StatCard } from '@/components/kit/StatCard';
 import { useOrganization } from '@/context/organization';
 
 interface ImportTotalsProps {
@@ -8,26 +7,14 @@ interface ImportTotalsProps {
   label: string;
   count: number;
   totalCost: string;
-  errors: ListedError[];
 }
 
-export function ImportTotals({ label, count, totalCost, errors }: ImportTotalsProps) {
+export function ImportTotals({ label, count, totalCost }: ImportTotalsProps) {
   const { money } = useOrganization();
   return (
-    <Card hero>
-      <FactGrid
-        wideColumns={3}
-        facts={[
-          { label, value: count.toLocaleString('en-US'), numeric: true },
-          { label: 'Total cost', value: money(totalCost), numeric: true },
-          {
-            label: 'Rows skipped',
-            value: errors.length.toLocaleString('en-US'),
-            numeric: true,
-            tone: errors.length > 0 ? 'danger' : undefined,
-          },
-        ]}
-      />
-    </Card>
+    <Grid columns={2}>
+      <StatCard label={label} value={count.toLocaleString('en-US')} icon="cube-outline" />
+      <StatCard label="Total cost" value={money(totalCost)} icon="pricetag-outline" />
+    </Grid>
   );
 }

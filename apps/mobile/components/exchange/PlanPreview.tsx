@@ -44,7 +44,7 @@ export function PlanPreview({ plan: { accepted, added, addedPaths } }: { plan: I
         </View>
       </SectionCard>
       {newNames.some(Boolean) && (
-        <SectionCard title="Added to your lists" icon="add-circle-outline">
+        <SectionCard title="Will be added to your lists" icon="add-circle-outline">
           <FactGrid facts={newNames} />
         </SectionCard>
       )}

@@ -64,7 +64,7 @@ export function ReadingQuestions({ reading, choices, onChange, onEdit }: Reading
       <Choice
         {...reading.dateOrder}
         label="Date order"
-        options={optionsOf(DATE_ORDER_LABELS)}
+        options={optionsOf(DATE_ORDER_LABELS).filter(({ value }) => reading.dateOrders.includes(value))}
         onChange={(dateOrder) => onChange({ ...choices, dateOrder })}
       />
       <Choice

@@ -8,6 +8,7 @@ import { Button } from '@/components/kit/Button';
 import { Notice } from '@/components/kit/Notice';
 import type { PageProps } from '@/components/kit/page';
 import { ProgressBar } from '@/components/kit/ProgressBar';
+import { Segmented } from '@/components/kit/Segmented';
 import { SkeletonCards } from '@/components/kit/Skeleton';
 import { NeedsConnection } from '@/components/sync/NeedsConnection';
 import { useOrganization } from '@/context/organization';
@@ -40,6 +41,8 @@ export function SheetPreview({ sheet, onImported, children, ...page }: SheetPrev
   const [saving, setSaving] = useState(false);
   const [failure, setFailure] = useState<unknown>();
   const { reading, plan, errors, save, checkError, retry } = useImport(sheet, choices);
+  const [view, setView] = useState<'preview' | 'skipped'>('preview');
+  const showsSkipped = view === 'skipped' && errors.length > 0;
   const checking = reading.result !== null && !plan && !checkError;
   const assets = counted(plan?.accepted.length ?? 0, 'asset');
 
@@ -66,14 +69,19 @@ export function SheetPreview({ sheet, onImported, children, ...page }: SheetPrev
     <>
       <SkippedRowsPage
         {...page}
-        errors={errors}
+        errors={showsSkipped ? errors : []}
         footer={
           <>
             <NeedsConnection action="Importing" />
             {failure ? <Notice tone="danger" message={messageOf(failure)} /> : null}
             {step ? <ProgressBar label={step} value={saving ? SAVING : CHECKING} /> : null}
             <Button
-              label={step ?? (plan ? `Import ${assets}` : 'Import')}
+              label={
+                step ??
+                (plan
+                  ? `Import ${assets}${errors.length > 0 ? `, skip ${counted(errors.length, 'row')}` : ''}`
+                  : 'Import')
+              }
               icon="cloud-upload-outline"
               loading={step !== null}
               disabled={!online || !plan?.accepted.length}
@@ -98,16 +106,22 @@ export function SheetPreview({ sheet, onImported, children, ...page }: SheetPrev
           />
         ) : null}
         {checking && <SkeletonCards count={1} />}
-        {plan && (
-          <ImportTotals
-            label="To create"
-            count={plan.accepted.length}
-            totalCost={plan.totalCost}
-            errors={errors}
+        {plan && <ImportTotals label="To create" count={plan.accepted.length} totalCost={plan.totalCost} />}
+        {errors.length > 0 && (
+          <Segmented
+            label="Show"
+            value={view}
+            onChange={setView}
+            options={[
+              { value: 'preview', label: 'Preview' },
+              { value: 'skipped', label: `${counted(errors.length, 'row')} skipped`, icon: 'alert-circle' },
+            ]}
           />
         )}
-        {plan && <PlanPreview plan={plan} />}
-        <MappingCard sheet={sheet} reading={reading} values={choices.values} onEdit={setEditing} />
+        {!showsSkipped && plan && <PlanPreview plan={plan} />}
+        {!showsSkipped && (
+          <MappingCard sheet={sheet} reading={reading} values={choices.values} onEdit={setEditing} />
+        )}
       </SkippedRowsPage>
       {editing && (
         <FieldSourceSheet

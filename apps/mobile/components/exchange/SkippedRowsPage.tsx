@@ -32,16 +32,7 @@ export function SkippedRowsPage({
       renderItem={renderError}
       gap={8}
       empty={<View />}
-      header={
-        <>
-          {children}
-          {errors.length > 0 && (
-            <Text variant="heading" level={2} className="pt-2">
-              Skipped rows
-            </Text>
-          )}
-        </>
-      }
+      header={children}
     />
   );
 }

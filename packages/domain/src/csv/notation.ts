@@ -9,11 +9,11 @@ import type { Sheet } from './sheet';
 
 // How a file writes dates and numbers, settled from the values in its mapped columns.
 
-function cellsOf(sheet: Sheet, mapping: Mapping, kinds: string[]) {
+function cellsOf(sheet: Sheet, mapping: Mapping, kind: 'date' | 'amount') {
   const cells: { row: number; cell: string }[] = [];
   for (const field of IMPORT_FIELD_NAMES) {
     const column = mapping[field];
-    if (column === undefined || !kinds.includes(IMPORT_FIELDS[field].kind)) continue;
+    if (column === undefined || IMPORT_FIELDS[field].kind !== kind) continue;
     for (const row of sheet.rows) {
       const cell = row.cells[column] ?? '';
       if (!isBlank(field, cell)) cells.push({ row: row.number, cell });
@@ -22,17 +22,20 @@ function cellsOf(sheet: Sheet, mapping: Mapping, kinds: string[]) {
   return cells;
 }
 
+export function dateOrdersOf(sheet: Sheet, mapping: Mapping): DateOrder[] {
+  const yearFirst = cellsOf(sheet, mapping, 'date').some(({ cell }) => mayBeYearFirst(cell));
+  return DATE_ORDERS.filter((order) => order !== 'ymd' || yearFirst);
+}
+
 export function settleDateOrder(sheet: Sheet, mapping: Mapping, today: Day): Settled<DateOrder> {
-  const cells = cellsOf(sheet, mapping, ['date']);
-  const yearFirst = cells.some(({ cell }) => mayBeYearFirst(cell));
-  const orders = DATE_ORDERS.filter((order) => order !== 'ymd' || yearFirst);
   const latest = latestDayFor('inServiceDate', today);
-  return settle(cells, orders, (cell, order) => readDay(cell, order, latest));
+  const read = (cell: string, order: DateOrder) => readDay(cell, order, latest);
+  return settle(cellsOf(sheet, mapping, 'date'), dateOrdersOf(sheet, mapping), read);
 }
 
 export const settleDecimalMark = (sheet: Sheet, mapping: Mapping): Settled<DecimalMark> =>
   settle(
-    cellsOf(sheet, mapping, ['amount']).map(({ row, cell }) => ({
+    cellsOf(sheet, mapping, 'amount').map(({ row, cell }) => ({
       row,
       cell: splitCurrency(cell).number,
     })),
@@ -42,7 +45,7 @@ export const settleDecimalMark = (sheet: Sheet, mapping: Mapping): Settled<Decim
 
 /** The currency signs and codes beside the file's amounts. */
 export const currencyMarks = (sheet: Sheet, mapping: Mapping): string[] =>
-  [...new Set(cellsOf(sheet, mapping, ['amount']).map(({ cell }) => splitCurrency(cell).currency))].filter(
+  [...new Set(cellsOf(sheet, mapping, 'amount').map(({ cell }) => splitCurrency(cell).currency))].filter(
     Boolean,
   );
 

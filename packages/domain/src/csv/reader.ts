@@ -7,6 +7,7 @@ import { type ColumnChoices, type Gap, mapColumns, type WholeFileValues } from '
 import {
   currencyMarks,
   dateOrderQuestion,
+  dateOrdersOf,
   decimalMarkQuestion,
   isMarkOf,
   settleDateOrder,
@@ -31,6 +32,8 @@ export interface Reading {
   mapping: Mapping;
   gaps: Gap[];
   dateOrder: Convention<DateOrder>;
+  /** The orders that the file's dates could be in. */
+  dateOrders: DateOrder[];
   decimal: Convention<DecimalMark>;
   /** The one sign or code on the file's amounts, where it is not that of the register's currency. */
   otherCurrency: string | null;
@@ -80,6 +83,7 @@ export function readAssets(sheet: Sheet, choices: ReadingChoices, books: Books):
     mapping,
     gaps,
     dateOrder: { way: dates.way, question: dates.doubt && dateOrderQuestion(dates.doubt) },
+    dateOrders: dateOrdersOf(sheet, mapping),
     decimal: { way: numbers.way, question: numbers.doubt && decimalMarkQuestion(numbers.doubt) },
     otherCurrency: (marks.length === 1 && foreign[0]) || null,
     result: gaps.length > 0 || dates.doubt || numbers.doubt ? null : readRows(sheet, layout, books),
