@@ -1,18 +1,12 @@
 import { createAsset } from '@fam/domain/api/assets';
 import { listAssets } from '@fam/domain/api/register';
 import { addMonths, dayIn } from '@fam/domain/day';
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import { call } from '@/lib/api/call';
 import { useSessionStore } from '@/lib/session';
-import { goTo, openAppAs } from '@/testing/app';
+import { goTo, openAppAs, press, pressLabelled, type } from '@/testing/app';
 
-// The real sheet animates on the UI thread, which only a phone has.
-jest.mock('@gorhom/bottom-sheet', () => require('@gorhom/bottom-sheet/mock'));
-
-const press = async (name: string | RegExp) => fireEvent.press(await screen.findByRole('button', { name }));
-const type = async (label: string, text: string) =>
-  fireEvent.changeText(await screen.findByLabelText(label), text);
 const shows = (testID: string, text: RegExp) =>
   waitFor(() => expect(screen.getByTestId(testID)).toHaveTextContent(text));
 
@@ -33,11 +27,11 @@ test("a record is read and updated through the phone's own sheets", async () => 
       ...{ purchaseDate: addMonths(today, -12), cost: '12000', salvageValue: '2000', usefulLifeMonths: 60 },
     },
   });
-  await goTo('AssetDetail', { id });
+  goTo('AssetDetail', { id });
   await shows('book-value', /\$10,000.00/);
 
-  fireEvent.press(screen.getByText('Condition'));
-  fireEvent.press(await screen.findByText('Needs repair soon'));
+  await press('Condition');
+  await press('Needs repair soon');
   await shows('asset-condition', /Poor/);
 
   await press('Log usage');
@@ -45,13 +39,13 @@ test("a record is read and updated through the phone's own sheets", async () => 
   await press('Save reading');
   await shows('asset-usage', /1,250.5 hours/);
 
-  await press('Revise value');
+  await pressLabelled('Revise value');
   await type('Book value on that date', '6800');
   await type('Reason', 'Flood damage');
   await shows('value-change', /\$10,000.00 → \$6,800.00/);
   await press('Save revision');
   await shows('book-value', /\$6,800.00/);
 
-  fireEvent.press(screen.getByText('Depreciation schedule'));
+  await press('Depreciation schedule');
   await shows('schedule', /Total\$6,800.00\$3,200.00\$2,000.00/);
 });

@@ -39,6 +39,7 @@ export function AssetRecord({ asset }: { asset: Asset }) {
   const head = (
     <>
       <HeroCard asset={asset} terms={terms} actions={actions} />
+      <PendingRequestCard asset={asset} />
       <DisposalSummary asset={asset} />
       <ActionTiles actions={actions} />
     </>
@@ -76,7 +77,6 @@ export function AssetRecord({ asset }: { asset: Asset }) {
           message="An audit did not find it. The flag clears when a later audit does."
         />
       )}
-      <PendingRequestCard asset={asset} />
 
       {wide ? (
         <View className="flex-row items-start gap-5">

@@ -12,6 +12,7 @@ import { optionsOf } from '@/components/kit/options';
 import { Text } from '@/components/kit/Text';
 import { ReferenceField } from '@/components/references/ReferenceField';
 import { useOrganization } from '@/context/organization';
+import { FieldPairs } from '../FieldPairs';
 import { Fold } from './Fold';
 import { LifeField } from './LifeField';
 import { TagField } from './TagField';
@@ -57,7 +58,7 @@ export function AssetInputs({ form, assetId, asset, preview }: AssetInputsProps)
 
       <Heading>Value</Heading>
       {frozen && <Notice message={frozen.message} />}
-      <Grid columns={2}>
+      <FieldPairs>
         <MoneyField
           control={control}
           name="cost"
@@ -83,11 +84,11 @@ export function AssetInputs({ form, assetId, asset, preview }: AssetInputsProps)
           disabled={disabled}
         />
         <LifeField form={form} followsCategory={!asset} disabled={disabled} />
-      </Grid>
+      </FieldPairs>
       {preview}
 
       <Heading>Particulars</Heading>
-      <Grid columns={2}>
+      <FieldPairs>
         <SelectField control={control} name="condition" label="Condition" options={CONDITIONS} />
         <SelectField
           control={control}
@@ -97,7 +98,7 @@ export function AssetInputs({ form, assetId, asset, preview }: AssetInputsProps)
           disabled={metered}
           hint={metered ? 'Fixed by its readings.' : undefined}
         />
-      </Grid>
+      </FieldPairs>
       <TextField
         control={control}
         name="serial"

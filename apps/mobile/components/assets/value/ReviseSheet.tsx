@@ -12,12 +12,12 @@ import { FormSheet } from '@/components/kit/form/FormSheet';
 import { MoneyField } from '@/components/kit/form/MoneyField';
 import { NumberField } from '@/components/kit/form/NumberField';
 import { TextField } from '@/components/kit/form/TextField';
-import { Grid } from '@/components/kit/Grid';
 import { Text } from '@/components/kit/Text';
 import { toast } from '@/components/kit/toast';
 import { useOrganization } from '@/context/organization';
 import { newId } from '@/lib/ids';
 import { submit } from '@/lib/sync/submit';
+import { FieldPairs } from '../FieldPairs';
 import { ValueChange } from './ValueChange';
 
 const revisionFields = newRevision.omit({ id: true, version: true });
@@ -64,7 +64,7 @@ export function ReviseSheet({ asset, onClose }: { asset: Asset; onClose: () => v
         min={asset.purchaseDate}
         max={today}
       />
-      <Grid columns={2}>
+      <FieldPairs>
         <NumberField
           control={control}
           name="usefulLifeMonths"
@@ -80,7 +80,7 @@ export function ReviseSheet({ asset, onClose }: { asset: Asset; onClose: () => v
           currency={currency}
           required
         />
-      </Grid>
+      </FieldPairs>
       <MoneyField
         control={control}
         name="bookValue"
