@@ -36,10 +36,12 @@ export function AssetRecord({ asset }: { asset: Asset }) {
     [navigation, asset.tag, asset.name],
   );
 
+  // A waiting request spans both columns of a wide screen. On a phone the value comes first.
+  const request = <PendingRequestCard asset={asset} />;
   const head = (
     <>
       <HeroCard asset={asset} terms={terms} actions={actions} />
-      <PendingRequestCard asset={asset} />
+      {!wide && request}
       <DisposalSummary asset={asset} />
       <ActionTiles actions={actions} />
     </>
@@ -78,6 +80,7 @@ export function AssetRecord({ asset }: { asset: Asset }) {
         />
       )}
 
+      {wide && request}
       {wide ? (
         <View className="flex-row items-start gap-5">
           <View className="flex-[5] gap-4">
