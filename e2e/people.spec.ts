@@ -1,4 +1,4 @@
-import { changeMember } from '@fam/domain/api/members';
+import { changeMember, removeMember } from '@fam/domain/api/members';
 import { requestDisposal } from '@fam/domain/api/disposals';
 import { startMailbox } from '@fam/server/auth/testing/mailbox';
 import { startTestServer } from '@fam/server/testing/server';
@@ -99,7 +99,7 @@ test('closing the books lists what it would block, and reopening shows in the lo
   await expectAccessible(page);
 });
 
-test('the app follows a change of role, and explains a screen outside it', async ({
+test('the app follows a change of role and a removal, and explains both', async ({
   page,
   company,
   signInAs,
@@ -108,8 +108,14 @@ test('the app follows a change of role, and explains a screen outside it', async
   await signInAs('auditor', 'activity');
   await expect(app.heading('Activity log')).toBeVisible();
   await company.admin.call(changeMember, { params: company.auditor.member, body: { role: 'technician' } });
-  await page.reload();
+  await app.button('Kind').click();
+  await page.getByRole('radio', { name: 'Usage' }).click();
   await expect(app.heading('Not part of your role')).toBeVisible();
   await app.button('Back').click();
   await expect(page.getByRole('tab')).toHaveText([/Assets/, /Tasks/, /More/]);
+
+  await company.admin.call(removeMember, { params: company.auditor.member });
+  await page.reload();
+  await expect(app.text('You are no longer a member of Acme Works')).toBeVisible();
+  await expect(app.heading('Create organization')).toBeVisible();
 });

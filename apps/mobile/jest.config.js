@@ -47,5 +47,7 @@ module.exports = {
   projects: ['ios', 'android'].map(project),
   globalSetup: '<rootDir>/testing/global-setup.js',
   globalTeardown: '<rootDir>/testing/global-teardown.js',
+  // The app's own timers, such as cache expiry and background sync, outlive its tests.
+  forceExit: true,
   testTimeout: 120_000,
 };

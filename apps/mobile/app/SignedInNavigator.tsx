@@ -6,11 +6,13 @@ import { EmptyState } from '@/components/kit/EmptyState';
 import { SheetProvider } from '@/components/kit/SheetFrame';
 import { useWide } from '@/components/kit/useWide';
 import { documentTitle, Header } from '@/components/navigation/Header';
+import { ScreenBoundary } from '@/components/navigation/ScreenBoundary';
 import { SideRail } from '@/components/navigation/TabBar';
 import { useNavigationTheme } from '@/components/navigation/useNavigationTheme';
 import { useOrganization } from '@/context/organization';
+import { linking } from './linking';
 import { navigationRef, type StackParams, type TabName } from './navigation';
-import { linking, SCREENS } from './stack/all-screens';
+import { SCREENS } from './stack/all-screens';
 import { SyncHost } from './stack/sync/SyncHost';
 import { AlertsHost } from './stack/work/AlertsHost';
 import { useTabs } from './tabs/tab-list';
@@ -40,6 +42,7 @@ export function SignedInNavigator() {
         <AlertsHost />
         <Stack.Navigator
           screenOptions={{ header: (props) => <Header {...props} /> }}
+          screenLayout={({ children }) => <ScreenBoundary>{children}</ScreenBoundary>}
           layout={({ state, children }) => (
             <View className="flex-1 flex-row">
               {wide && <SideRail tabs={tabs} active={tabOf(state.routes[0])} onSelect={openTab} />}

@@ -40,7 +40,7 @@ export interface ScreenEntry<Name extends keyof StackParams> {
 }
 
 /** The screens that one area adds to the stack. */
-export type ScreenTable<Params> = { [Name in keyof Params & keyof StackParams]?: ScreenEntry<Name> };
+export type ScreenTable<Params> = { [Name in keyof Params & keyof StackParams]: ScreenEntry<Name> };
 
 /** For navigating from outside a screen, such as from a tapped notification. */
 export const navigationRef = createNavigationContainerRef<StackParams>();

@@ -1,8 +1,12 @@
 import { counted } from '@fam/domain/text';
+import type { QueryCacheNotifyEvent } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
 import { confirm } from '@/components/kit/confirm';
+import { toastError } from '@/components/kit/toast';
 import { refreshAccount, signOut } from '@/lib/account';
+import { toApiError } from '@/lib/api/errors';
+import { queryClient } from '@/lib/api/query-client';
 import { useSessionStore } from '@/lib/session';
 import { unsentOnDevice } from '@/lib/sync/current';
 import { useAction } from './useAction';
@@ -10,19 +14,34 @@ import { useOnline } from './useSync';
 
 const REFRESH_MS = 60_000;
 
+async function refresh() {
+  if (AppState.currentState === 'background') return;
+  const before = useSessionStore.getState().membership;
+  // A failure leaves the saved account in place, and the offline strip already says why.
+  await refreshAccount().catch(() => undefined);
+  const { token, membership, memberships } = useSessionStore.getState();
+  if (before && token && ![membership, ...memberships].some((kept) => kept?.id === before.id))
+    toastError({ message: `You are no longer a member of ${before.organization.name}.` });
+}
+
+/** A refused read may be the first sign of a new role, or of a removal. */
+function refreshIfRefused(event: QueryCacheNotifyEvent) {
+  if (event.type !== 'updated' || event.action.type !== 'error') return;
+  if (['forbidden', 'no_organization'].includes(toApiError(event.action.error).code)) void refresh();
+}
+
 /** Keeps the role, the memberships and the organization's settings current while someone is signed in. */
 export function useAccountRefresh(): void {
   const token = useSessionStore((session) => session.token);
   const online = useOnline();
   useEffect(() => {
     if (!token || !online) return;
-    // A failure leaves the saved account in place, and the offline strip already says why.
-    const refresh = () =>
-      void (AppState.currentState !== 'background' && refreshAccount().catch(() => undefined));
-    refresh();
+    void refresh();
     const timer = setInterval(refresh, REFRESH_MS);
     const foreground = AppState.addEventListener('change', (state) => state === 'active' && refresh());
+    const stopListening = queryClient.getQueryCache().subscribe(refreshIfRefused);
     return () => {
+      stopListening();
       clearInterval(timer);
       foreground.remove();
     };
@@ -46,5 +65,5 @@ function askToSignOut(unsent: number) {
 
 export function useSignOut() {
   const { busy, run } = useAction();
-  return { busy, signOut: () => run(async () => (await askToSignOut(await unsentOnDevice())) && signOut()) };
+  return { busy, signOut: () => run(async () => (await askToSignOut(unsentOnDevice())) && signOut()) };
 }

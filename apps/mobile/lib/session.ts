@@ -33,7 +33,11 @@ export const useSessionStore = create<Session>()(
   }),
 );
 
-secureStorage.watch(STORAGE_KEY, () => void useSessionStore.persist.rehydrate());
+// Browser tabs sign in and out together, but each keeps the organization that it has open.
+secureStorage.watch(STORAGE_KEY, () => {
+  const saved = JSON.parse(secureStorage.getItem(STORAGE_KEY) ?? '{}') as { state?: Partial<Session> };
+  if (saved.state?.token !== useSessionStore.getState().token) void useSessionStore.persist.rehydrate();
+});
 
 /** Takes the server's word on who the user is. The open organization stays open while they belong to it. */
 export function applyAccount({ user, members, token }: Account & { token?: string }, orgId?: string): void {

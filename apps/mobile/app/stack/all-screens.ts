@@ -1,6 +1,4 @@
-import type { LinkingOptions } from '@react-navigation/native';
 import type { ScreenEntry, StackParams } from '@/app/navigation';
-import { TABS } from '@/app/tabs/tab-list';
 import { assetsScreens } from './assets/screens';
 import { auditsScreens } from './audits/screens';
 import { exchangeScreens } from './exchange/screens';
@@ -20,18 +18,3 @@ export const SCREENS = Object.entries({
   ...syncScreens,
   ...workScreens,
 }) as [keyof StackParams, ScreenEntry<keyof StackParams>][];
-
-export const linking: LinkingOptions<StackParams> = {
-  prefixes: ['fixedassets://'],
-  config: {
-    path: 'app',
-    // The tabs lie under every linked screen, so there is always a way back.
-    initialRouteName: 'Tabs',
-    screens: {
-      Tabs: { screens: Object.fromEntries(TABS.map(({ name }) => [name, name.toLowerCase()])) },
-      ...Object.fromEntries(
-        SCREENS.filter(([, { path }]) => path).map(([name, { path, parse }]) => [name, { path, parse }]),
-      ),
-    },
-  },
-};

@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import type { TabName, TabParams } from '@/app/navigation';
 import { useWide } from '@/components/kit/useWide';
+import { ScreenBoundary } from '@/components/navigation/ScreenBoundary';
 import { TabBar } from '@/components/navigation/TabBar';
 import { AssetsScreen } from './AssetsScreen';
 import { AuditsScreen } from './AuditsScreen';
@@ -24,7 +25,11 @@ const SCREENS = {
 
 /** In a browser the other tabs only lie behind the open one, where the keyboard would still reach them. */
 function TabPage({ children }: { children: ReactNode }) {
-  return <View className={useIsFocused() ? 'flex-1' : 'flex-1 web:invisible'}>{children}</View>;
+  return (
+    <View className={useIsFocused() ? 'flex-1' : 'flex-1 web:invisible'}>
+      <ScreenBoundary>{children}</ScreenBoundary>
+    </View>
+  );
 }
 
 export function TabNavigator() {

@@ -104,8 +104,8 @@ export function MemberSheet({ member, onClose }: { member: Member; onClose: () =
 
   return (
     <FormSheet
-      title={member.email}
-      subtitle={invited ? 'Invited, not yet signed in' : 'Member'}
+      title={invited ? 'Invitation' : 'Member'}
+      subtitle={member.email}
       form={form}
       submitLabel="Save role"
       submitDisabled={!online}

@@ -80,7 +80,7 @@ const FIELDS: Record<string, [label: string, format?: Format]> = {
   invoiceRef: ['Invoice'],
   warrantyEnd: ['Warranty ends', day],
   custodian: ['Custodian'],
-  usageUnit: ['Usage unit'],
+  usageUnit: ['Usage unit', labelled({ none: 'None' })],
   contact: ['Contact'],
   services: ['Services'],
   archived: ['Archived', labelled({ true: 'Yes', false: 'No' })],
@@ -115,7 +115,9 @@ export function changesOf(
   currency: string,
 ): Change[] {
   return Object.entries(FIELDS).flatMap(([key, [label]]): Change[] => {
-    const [was, is] = [before, after].map((values) => values && fieldText(key, values, currency));
+    const [was, is] = [before, after].map(
+      (values) => values && fieldText(key, { unit: after?.unit, ...values }, currency),
+    );
     const changed = before && after && key in before && key in after && was !== is;
     if (changed) return [{ label, before: was ?? NONE, after: is ?? NONE }];
     const fact = is ?? was;

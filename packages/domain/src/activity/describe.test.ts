@@ -47,6 +47,12 @@ test('values with no counterpart are facts, and blank ones are left out', () => 
   ).toEqual(['Logged a reading', 'Reading: 12,400.5 km', 'Date: 9 Mar 2025']);
 });
 
+test('a reference entry is named with its kind', () => {
+  expect(
+    words({ type: 'list.created', subject: 'Depot', after: { list: 'location', name: 'Depot' } }),
+  ).toEqual(['Added the location Depot']);
+});
+
 test('moving the closing date says which way', () => {
   const moved = (from, to) =>
     words({ type: 'organization.edited', before: { closedThrough: from }, after: { closedThrough: to } });

@@ -68,7 +68,8 @@ function patternOf({ type, before, after }: Pick<ActivityEvent, 'type' | 'before
       ? 'Closed the books'
       : 'Reopened the books';
   }
-  return SENTENCES[type];
+  const list = after?.list ?? before?.list;
+  return typeof list === 'string' ? SENTENCES[type].replace('%', `the ${list} %`) : SENTENCES[type];
 }
 
 export interface EventDescription {
