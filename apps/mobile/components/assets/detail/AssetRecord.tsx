@@ -43,7 +43,7 @@ export function AssetRecord({ asset }: { asset: Asset }) {
       <HeroCard asset={asset} terms={terms} actions={actions} />
       {!wide && request}
       <DisposalSummary asset={asset} />
-      <ActionTiles actions={actions} />
+      {settled && <ActionTiles actions={actions} />}
     </>
   );
   const value = settled && <ValueSections asset={asset} terms={terms} />;
