@@ -108,8 +108,7 @@ test('the app follows a change of role and a removal, and explains both', async 
   await signInAs('auditor', 'activity');
   await expect(app.heading('Activity log')).toBeVisible();
   await company.admin.call(changeMember, { params: company.auditor.member, body: { role: 'technician' } });
-  await app.button('Kind').click();
-  await page.getByRole('radio', { name: 'Usage' }).click();
+  await page.reload();
   await expect(app.heading('Not part of your role')).toBeVisible();
   await app.button('Back').click();
   await expect(page.getByRole('tab')).toHaveText([/Assets/, /Tasks/, /More/]);

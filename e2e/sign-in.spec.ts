@@ -15,7 +15,7 @@ test('acceptance check 1: a new account creates an organization and is invited t
   await app.enterCode(code === '000000' ? '000001' : '000000');
   await expect(app.fieldError('Six-digit code')).toContainText('not the code we sent');
   await expectAccessible(page);
-  await app.enterCode(code);
+  await page.keyboard.type(code);
 
   await app.button('Create organization').click();
   await expect(app.fieldError('Name')).toHaveText('Name is required.');

@@ -3,6 +3,8 @@ import { z } from 'zod';
 
 const LOOPBACK = /^(localhost|127(\.\d+){3}|\[::1\])$/;
 
+export const isThisDevice = (serverUrl: string) => LOOPBACK.test(new URL(serverUrl).hostname);
+
 function urlOf(typed: string): URL | null {
   try {
     if (typed.includes('://')) return new URL(typed);

@@ -10,7 +10,8 @@ import { toast } from '@/components/kit/toast';
 import { AuthPage } from '@/components/people/AuthPage';
 import { useAction } from '@/hooks/useAction';
 import { call } from '@/lib/api/call';
-import { applyAccount } from '@/lib/session';
+import { isThisDevice } from '@/lib/server-address';
+import { applyAccount, useSessionStore } from '@/lib/session';
 import { FONTS } from '@/theme';
 
 const DIGITS = 6;
@@ -26,11 +27,14 @@ export function CodeStep({ email, onBack }: { email: string; onBack: () => void 
     form,
     onSubmit: async (body) => applyAccount(await call(verifyCode, { body })),
   });
+  const local = useSessionStore(({ serverUrl }) => isThisDevice(serverUrl));
   const resending = useAction();
 
   const onChangeText = (typed: string) => {
-    // A pasted code may come with spaces or a dash.
-    const code = typed.replace(/\D/g, '').slice(0, DIGITS);
+    // A pasted code may come with spaces or a dash. Typing on after a refused one starts afresh.
+    const digits = typed.replace(/\D/g, '');
+    const afresh = fieldState.invalid && field.value.length === DIGITS && digits.length > DIGITS;
+    const code = (afresh ? digits.replace(field.value, '') : digits).slice(0, DIGITS);
     if (code === field.value) return;
     form.clearErrors();
     field.onChange(code);
@@ -51,6 +55,7 @@ export function CodeStep({ email, onBack }: { email: string; onBack: () => void 
         onChangeText={onChangeText}
         onSubmitEditing={submit}
         error={fieldState.error?.message}
+        hint={local ? 'A server with no mail set up prints the code in its console instead.' : undefined}
         inputMode="numeric"
         autoComplete="one-time-code"
         autoFocus

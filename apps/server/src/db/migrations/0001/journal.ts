@@ -17,9 +17,10 @@ export async function createJournalTables(ddl: Ddl) {
     after text,
     primary key ("orgId", seq))`);
   await ddl(`create index "eventsByAsset" on events ("assetId", seq)`);
-  await ddl(`create index "eventsByActor" on events ("actorId", seq)`);
+  // The trailing kind lets a filter by kind skip events without reading their rows.
+  await ddl(`create index "eventsByActor" on events ("actorId", seq, kind)`);
   await ddl(`create index "eventsByKind" on events ("orgId", kind, seq)`);
-  await ddl(`create index "eventsByTime" on events ("orgId", at, seq)`);
+  await ddl(`create index "eventsByTime" on events ("orgId", at, seq, kind)`);
 
   for (const action of ['update', 'delete'])
     await ddl(
