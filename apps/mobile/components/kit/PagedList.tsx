@@ -71,8 +71,7 @@ export function PagedList<Item>(props: PagedListProps<Item>) {
         onEndReached={() => void onEndReached?.()}
         onEndReachedThreshold={2}
         windowSize={7}
-        maxToRenderPerBatch={3}
-        updateCellsBatchingPeriod={16}
+        maxToRenderPerBatch={6}
         ListHeaderComponent={
           <View className="gap-3 pb-4">
             <PageTitle {...page} />
