@@ -19,10 +19,7 @@ export function NewAuditSheet({
   const references = useReferences();
   const form = useForm({ resolver: zodResolver(newAudit), defaultValues: { name: '', locationIds: [] } });
   // An archived location can still hold assets, and those need counting too.
-  const options = useMemo(
-    () => choicesOf('location', references, [...references.locations.keys()]),
-    [references],
-  );
+  const options = useMemo(() => choicesOf('location', references, 'all'), [references]);
   return (
     <FormSheet
       form={form}
