@@ -1,4 +1,3 @@
-import { monthEnd } from '@fam/domain/day';
 import { type Balance, balancesOf, flowsFrom } from '@fam/domain/reports/balances';
 import type { Period } from '@fam/domain/reports/periods';
 import { MOVEMENT_KINDS, type MovementKind } from '@fam/domain/value/movements';
@@ -11,7 +10,7 @@ type Sums = { firstDay: string | null } & Record<MovementKind, string>;
 const SUMS = sql.join(MOVEMENT_KINDS.map((kind) => sql`${exactSum(kind)} as ${sql.ref(kind)}`));
 
 /**
- * The whole organization's balances over consecutive periods, from the daily ledger, whose size depends
+ * The whole organization's balances over consecutive months, from the daily ledger, whose size depends
  * on the years covered and not on the assets. One statement reads it, so no write can fall between parts.
  */
 export async function ledgerBalances(
@@ -20,14 +19,11 @@ export async function ledgerBalances(
 ): Promise<Balance[]> {
   const { from } = periods[0]!;
   const { to } = periods.at(-1)!;
-  const cuts = periods
-    .filter((period) => period.to !== monthEnd(period.to))
-    .map((period) => sql`day > ${period.to}`);
   const { rows } = await sql<Sums>`
     select null as "firstDay", ${SUMS} from ledger where "orgId" = ${org.id} and day < ${from}
     union all
     select min(day), ${SUMS} from ledger where "orgId" = ${org.id} and day >= ${from} and day <= ${to}
-    group by ${sql.join([sql`substr(day, 1, 7)`, ...cuts])}`.execute(db);
+    group by substr(day, 1, 7)`.execute(db);
 
   const flows = [null, ...periods].map(() => flowsFrom(() => 0n));
   for (const { firstDay, ...sums } of rows) {

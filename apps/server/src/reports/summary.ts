@@ -44,18 +44,19 @@ export async function summary(
   const first = await firstPurchaseDate(caller);
   const length = months === 'all' ? monthsSince(first, asOf) : months;
   const past = monthsOf({ from: addMonths(monthStart(asOf), 1 - length), to: asOf });
-  const periods = [
-    ...past,
-    ...monthsOf({ from: addDays(asOf, 1), to: monthEnd(addMonths(asOf, PROJECTED_MONTHS)) }),
-  ];
+  const ahead = monthsOf({
+    from: monthStart(addDays(asOf, 1)),
+    to: monthEnd(addMonths(asOf, PROJECTED_MONTHS)),
+  });
   const earlier = yearBefore(asOf);
   const workOn = async (day: Day) =>
     workIndicators(
       await (register ? scopedWork(caller, register, scope, day) : wholeWork(caller, day)),
       currency,
     );
-  const [balances, [earlierBalance], work, earlierWork] = await Promise.all([
-    balancesOver(periods),
+  const [balances, balancesAhead, [earlierBalance], work, earlierWork] = await Promise.all([
+    balancesOver(past),
+    balancesOver(ahead),
     balancesOver([{ from: earlier, to: earlier }]),
     workOn(asOf),
     workOn(earlier),
@@ -67,14 +68,15 @@ export async function summary(
     totalCost: toDecimal(balance.closingCost, currency),
     totalBookValue: toDecimal(balance.closingBookValue, currency),
   });
-  const points = periods.map(({ to }, at) => trendPoint(to, balances[at]!, currency));
+  const points = (periods: Period[], found: Balance[]) =>
+    periods.map(({ to }, at) => trendPoint(to, found[at]!, currency));
   return {
     ...held(asOf, balances[length - 1]!),
     ...work,
     projected: asOf > today,
     firstPurchaseDate: first,
     yearEarlier: { ...held(earlier, earlierBalance!), ...earlierWork },
-    trend: points.slice(0, length),
-    projection: points.slice(-PROJECTED_MONTHS),
+    trend: points(past, balances),
+    projection: points(ahead, balancesAhead),
   };
 }

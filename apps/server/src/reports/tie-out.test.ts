@@ -55,10 +55,10 @@ describeServer('figures over a random history', (server) => {
         expect(summary.yearEarlier).toMatchObject(
           expected.indicators(history, scope, summary.yearEarlier.asOf),
         );
-        expect([summary.trend.length, summary.trend.at(-1).date, summary.projection.length]).toEqual([
+        expect([summary.trend.length, summary.trend.at(-1).date, summary.projection[0].date]).toEqual([
           24,
           day,
-          12,
+          monthEnd(addDays(day, 1)),
         ]);
         for (const point of [...summary.trend, ...summary.projection]) {
           const month = expected.rollForward(history, scope, {

@@ -57,7 +57,9 @@ export const reportSummary = endpoint({
       .describe('In the whole organization; null while it has no assets.'),
     yearEarlier: indicators,
     trend: z.array(trendPoint).describe('Month ends, then the as-of date.'),
-    projection: z.array(trendPoint).describe('The ends of the 12 months after that of the as-of date.'),
+    projection: z
+      .array(trendPoint)
+      .describe('Month ends after the as-of date, through the 12th month after its own.'),
   }),
 });
 
