@@ -1,4 +1,5 @@
 import { deleteDatabaseAsync } from 'expo-sqlite';
+import type { Connection } from './database';
 import { connect, fileOf } from './expo-connection';
 
 const RETRY_MS = 100;
@@ -36,6 +37,11 @@ export function protectStores(): void {
 }
 
 /** A browser has no key store, so the data is as private as the browser's profile. */
-export const openStore = connect;
+export async function openStore(name: string): Promise<Connection> {
+  const connection = await connect(name);
+  // Each page is one slow call to the browser's file system.
+  await connection.exec('pragma page_size = 32768');
+  return connection;
+}
 
 export const deleteStore = (name: string) => deleteDatabaseAsync(fileOf(name));

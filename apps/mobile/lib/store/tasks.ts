@@ -1,4 +1,5 @@
-import { dueOrder } from '@fam/domain/maintenance/due';
+import type { Day } from '@fam/domain/day';
+import { dueOrder, WAITING } from '@fam/domain/maintenance/due';
 import type { Task } from '@fam/domain/maintenance/records';
 import type { Database, SqlValue } from './database';
 
@@ -36,6 +37,26 @@ export const selectTasks = (
     ...(assetId ? [assetId] : []),
     limit,
   ]);
+
+/** Far more than a phone can schedule alerts for. */
+const ALERT_CANDIDATES = 500;
+
+/** Among a member's own and the unassigned tasks: those with the soonest alerts, and usage tasks that have fallen due. */
+export async function selectAlertTasks(database: Database, memberId: string, from: Day): Promise<Task[]> {
+  const firstOf = (condition: string, order: string, ...values: SqlValue[]) =>
+    select(
+      database,
+      `place < ? and coalesce(tasks.doc ->> 'assigneeId', ?) = ? and ${condition} order by ${order} limit ?`,
+      [WAITING, memberId, memberId, ...values, ALERT_CANDIDATES],
+    );
+  const leadDay = `date(substr(place, 1, 10), -(tasks.doc ->> 'leadDays') || ' days')`;
+  const tasks = [
+    ...(await firstOf('place >= ?', 'place', from)),
+    ...(await firstOf(`${leadDay} >= ?`, leadDay, from)),
+    ...(await firstOf(`tasks.doc ->> 'threshold' is not null`, 'place desc')),
+  ];
+  return [...new Map(tasks.map((task) => [task.id, task])).values()];
+}
 
 /** How many tasks are due on each day. Those waiting for a reading count under `WAITING`. */
 export const countTasksByDay = (database: Database, exceptIds: string[]) =>

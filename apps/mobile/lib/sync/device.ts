@@ -102,8 +102,10 @@ export class Device {
   }
 
   /** Sends what can go, at once. */
-  flush(): Promise<void> {
-    return this.replay.run();
+  async flush(): Promise<void> {
+    // A write made a moment ago may still be on its way into the outbox.
+    await this.inTurn(async () => {});
+    await this.replay.run();
   }
 
   /** Sends what can go, then brings the copy up to date. It never rejects. */

@@ -1,4 +1,6 @@
 import { deleteAsset, editAsset, getAsset } from '@fam/domain/api/assets';
+import { createPlan } from '@fam/domain/api/plans';
+import { listAlertTasks } from '@fam/domain/api/tasks';
 import { listAssets } from '@fam/domain/api/register';
 import { expect, test, vi } from 'vitest';
 import { oneServer } from './testing/one-server';
@@ -52,4 +54,21 @@ test("a replay after a lost reply does not hide another user's later change", as
   await own.leave();
   await vi.waitFor(() => expect(own.unsent()).toEqual([]));
   expect(await own.read(getAsset, { params: { id } })).toEqual(await company.readAsset(id));
+});
+
+test("offline alerts are those of the member's own and unassigned tasks that are still to come", async () => {
+  const company = await server.company();
+  const { id: assetId } = await company.addAsset();
+  const plan = (title: string, nextDue: string, assigneeId: string | null) =>
+    company.manager.call(createPlan, {
+      body: { assetId, title, nextDue, assigneeId, intervalDays: 30, leadDays: 3 },
+    });
+  await plan('Overdue', '2025-01-01', null);
+  await plan('Own', '2025-03-01', company.manager.member.id);
+  await plan('Unassigned', '2025-04-01', null);
+  await plan("A colleague's", '2025-03-01', company.technician.member.id);
+  const own = await testDevice(server.url, company.manager);
+  await own.leave();
+  const { items } = await own.read(listAlertTasks, { query: { from: '2025-02-01' } });
+  expect(items.map(({ title }) => title)).toEqual(['Own', 'Unassigned']);
 });

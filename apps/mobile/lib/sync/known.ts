@@ -39,6 +39,7 @@ export function joined(pages: readonly Dated[]): unknown {
 /** What the device knows at one moment: its copy, its saved answers, and its own changes on top of both. */
 export class Known {
   private locations: LocationTree | undefined;
+  private latest: { books: Books; second: number; of: object } | undefined;
 
   constructor(
     readonly database: Database,
@@ -52,8 +53,12 @@ export class Known {
     return this.membership();
   }
 
+  /** Asked for once per row of a list, and a time zone's date is slow to work out. */
   get books(): Books {
-    return booksOf(this.member.organization, new Date());
+    const [of, second] = [this.member.organization, Math.floor(Date.now() / 1000)];
+    if (this.latest?.second !== second || this.latest.of !== of)
+      this.latest = { books: booksOf(of, new Date()), second, of };
+    return this.latest.books;
   }
 
   get now(): string {

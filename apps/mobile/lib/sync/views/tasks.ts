@@ -2,13 +2,10 @@ import { countTasks, getTask, listAlertTasks, listTasks, serviceHistory } from '
 import { alertsReach } from '@fam/domain/maintenance/alerts';
 import { dueOrder, groupOf, maySee } from '@fam/domain/maintenance/due';
 import type { Task } from '@fam/domain/maintenance/records';
-import { countTasksByDay, findTasks, selectTasks } from '../../store/tasks';
+import { countTasksByDay, findTasks, selectAlertTasks, selectTasks } from '../../store/tasks';
 import type { Known } from '../known';
 import { type Listing, listOverlay } from './list-overlay';
 import { localPage, recordOverlay, view } from './view';
-
-/** Far more than a phone can schedule alerts for. */
-const ALERT_CANDIDATES = 1_000;
 
 export const openTaskListing = ({ member }: Known, matches: (task: Task) => boolean): Listing<'task'> => ({
   kind: 'task',
@@ -34,10 +31,9 @@ export const TASK_VIEWS = [
   }),
 
   view(listAlertTasks, {
-    async local(_, { database, member }) {
-      const soonest = await selectTasks(database, undefined, undefined, ALERT_CANDIDATES);
-      return { items: soonest.filter((task) => alertsReach(member, task)) };
-    },
+    local: async ({ query }, { database, member, books }) => ({
+      items: await selectAlertTasks(database, member.id, query.from ?? books.today),
+    }),
     overlay: (pages, _, known) =>
       listOverlay(
         pages,
