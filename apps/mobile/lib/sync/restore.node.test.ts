@@ -1,11 +1,11 @@
 import { createAsset, editAsset, getAsset } from '@fam/domain/api/assets';
 import { listAssets } from '@fam/domain/api/register';
-import { useInstallation } from '@fam/server/testing/installation';
+import { useInstallation as installationPerTest } from '@fam/server/testing/installation';
 import { foundCompany, runCommand, startProcess } from '@fam/server/testing/process';
 import { expect, test } from 'vitest';
 import { testDevice } from './testing/test-device';
 
-const site = useInstallation('sqlite');
+const site = installationPerTest('sqlite');
 
 test('after the server is restored, a device reloads its copy and keeps its outbox', async () => {
   const server = await startProcess(site.env);
