@@ -6,6 +6,7 @@ import { cn } from '@/components/kit/cn';
 export const Figures = ({ previous, children }: { previous: boolean; children: ReactNode }) => (
   <View
     aria-busy={previous}
+    aria-disabled={previous}
     className={cn('grow gap-4', previous ? 'pointer-events-none opacity-40' : 'opacity-100')}
   >
     {children}

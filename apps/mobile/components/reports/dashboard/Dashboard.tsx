@@ -25,8 +25,8 @@ interface DashboardProps {
 
 export function Dashboard({ viewpoint, summary, breakdowns }: DashboardProps) {
   const wide = useWide();
-// The table's seven columns need the whole width.
-const [asTable, setAsTable] = useState(false);
+  // The table's seven columns need the whole width.
+  const [asTable, setAsTable] = useState(false);
   if (summary.error)
     return (
       <ErrorState title="The figures could not be loaded" error={summary.error} onRetry={summary.refetch} />
@@ -49,7 +49,8 @@ const [asTable, setAsTable] = useState(false);
       )}
       <View className={cn('gap-4', wide && 'flex-row flex-wrap')}>
         <View className={cn(wide && (asTable ? 'w-full' : 'min-w-[520px] flex-[2]'))}>
-<TrendCard viewpoint={viewpoint} asTable={asTable} onToggle={() => setAsTable(!asTable)} /></View>
+          <TrendCard viewpoint={viewpoint} asTable={asTable} onToggle={() => setAsTable(!asTable)} />
+        </View>
         <View className={cn('gap-4', wide && 'min-w-[300px] flex-1')}>
           <MonthEndCard viewpoint={viewpoint} />
           {breakdowns.data && (

@@ -12,15 +12,15 @@ import { TrendChart } from './TrendChart';
 import { TrendTable } from './TrendTable';
 
 interface TrendCardProps {
- viewpoint: Viewpoint;
- asTable: boolean;
- onToggle: () => void;
+  viewpoint: Viewpoint;
+  asTable: boolean;
+  onToggle: () => void;
 }
 
 export function TrendCard({ viewpoint, asTable, onToggle }: TrendCardProps) {
   const { today, organization } = useOrganization();
   const [range, setRange] = useState<TrendRange>('year');
-  
+
   const months = trendMonths(range, viewpoint.asOf ?? today, organization.fiscalStartMonth);
   const { data: summary, error, isPrevious, refetch } = useSummary(viewpoint, months);
 

@@ -13,6 +13,9 @@ import { useWide } from '@/components/kit/useWide';
 import { useOrganization } from '@/context/organization';
 import { movementsIn } from './trend-figures';
 
+/** Characters of an amount that fit half the card's width. */
+const FITS_BESIDE = 15;
+
 const KEYS = [
   { label: 'Book value', line: 'border-brand' },
   { label: 'Cost', line: 'border-quiet' },
@@ -45,6 +48,8 @@ export function TrendChart({ summary }: { summary: Summary }) {
   if (!first || !point) return null;
 
   const movements = movementsIn(points);
+  // Decided for all months at once, so that the card keeps its height under a moving finger.
+  const stacked = points.some((each) => movements.some(({ name }) => money(each[name]).length > FITS_BESIDE));
   const month =
     point.date === monthEnd(point.date)
       ? formatDay(point.date, 'MMMM YYYY')
@@ -92,7 +97,12 @@ export function TrendChart({ summary }: { summary: Summary }) {
         </Text>
         <FactGrid
           wideColumns={4}
-          facts={movements.map(({ name, label }) => ({ label, value: money(point[name]), numeric: true }))}
+          facts={movements.map(({ name, label }) => ({
+            label,
+            value: money(point[name]),
+            numeric: true,
+            full: stacked,
+          }))}
         />
       </View>
     </View>

@@ -52,18 +52,24 @@ function LedgerLine({ line, columns, currency }: LedgerProps & { line: Line }) {
         className="min-h-12 flex-row items-center gap-2 py-2.5 pl-4 pr-3"
       >
         <View className="flex-1">
-          <Text variant="strong" numberOfLines={open ? undefined : 2} className={cn('text-[14px]', weight)}>
-            {line.kind === 'row' ? inRole('title') : line.label}
-          </Text>
+          <View className="flex-row gap-2">
+            <Text
+              variant="strong"
+              numberOfLines={open ? undefined : 2}
+              className={cn('flex-1 text-[14px]', weight)}
+            >
+              {line.kind === 'row' ? inRole('title') : line.label}
+            </Text>
+            <Text variant="strong" numeric className={cn('max-w-[70%] text-right text-[14px]', weight)}>
+              {inRole('figure')}
+            </Text>
+          </View>
           {inRole('subtitle') ? (
             <Text variant="caption" numberOfLines={open ? undefined : 1}>
               {inRole('subtitle')}
             </Text>
           ) : null}
         </View>
-        <Text variant="strong" numeric className={cn('max-w-[65%] text-right text-[14px]', weight)}>
-          {inRole('figure')}
-        </Text>
         <Icon name={open ? 'chevron-up' : 'chevron-down'} size={14} color="quiet" />
       </Touchable>
       {open && (
