@@ -1,6 +1,7 @@
 import { editOrganization } from '@fam/domain/api/organizations';
 import { AssetListPage } from './pages/asset-list-page';
 import { ReportsPage } from './pages/reports-page';
+import { SyncPage } from './pages/sync-page';
 import { expectAccessible } from './support/axe';
 import { expect, test } from './support/fixtures';
 import { printedPages } from './support/pdf';
@@ -142,7 +143,9 @@ test('offline, the last figures stay, marked with their time', async ({
 }) => {
   await seedYear(company);
   const reports = new ReportsPage(page);
-  await signInAs('manager', 'reports');
+  await signInAs('manager', 'unsent');
+  await new SyncPage(page).waitForCopy();
+  await reports.tab('Reports').click();
   await expect(reports.indicator('Total cost')).toContainText('$59,600.00');
   await expect(reports.section('byCategory')).toContainText('Vehicles');
   await context.setOffline(true);
