@@ -14,7 +14,7 @@ const FIELDS = assetFields.keyof().options;
 
 /** An asset as its creation or deletion event keeps it: the fields that are set, and the names it refers to. */
 export function eventValuesOf(asset: Asset, names: PlacementNames): EventValues {
-  const values: EventValues = { ...names };
+  const values: EventValues = Object.assign({}, names);
   for (const field of FIELDS) if (asset[field] !== null && asset[field] !== '') values[field] = asset[field];
   const [opening] = asset.revisions;
   if (opening)

@@ -17,7 +17,7 @@ export const PROGRAM = [
 const withPath = (env: Env) => ({ PATH: process.env.PATH, ...env });
 
 /** Runs a command of the built program to its end. */
-export const runCommand = (args: string[], env: Env, [command, ...first] = PROGRAM) =>
+export const runCommand = (args: string[], env: Env, [command = '', ...first] = PROGRAM) =>
   new Promise<{ code: number; stdout: string; stderr: string }>((resolve) =>
     execFile(
       command,
@@ -36,7 +36,7 @@ export function killProcesses() {
 }
 
 /** The built program as a process of its own, once it listens. */
-export async function startProcess(env: Env, args = ['serve'], [command, ...first] = PROGRAM) {
+export async function startProcess(env: Env, args = ['serve'], [command = '', ...first] = PROGRAM) {
   const child = spawn(command, [...first, ...args], {
     env: withPath(env),
     stdio: ['ignore', 'pipe', 'pipe'],
@@ -50,7 +50,7 @@ export async function startProcess(env: Env, args = ['serve'], [command, ...firs
   async function printed(pattern: RegExp, from = 0): Promise<string> {
     for (;;) {
       const match = pattern.exec(output.stdout.slice(from));
-      if (match) return match[1];
+      if (match) return match[1]!;
       if (!running.has(child)) throw new Error(`The server ended: ${output.stderr}`);
       await Promise.race([once(child.stdout, 'data'), exited]);
     }
@@ -103,10 +103,10 @@ export async function foundCompany(server: ServerProcess, email = 'owner@example
 }
 
 /** Every item of a paged route. */
-export async function allPages(client, endpoint, query = {}) {
+export async function allPages(client: any, endpoint: any, query = {}) {
   const items: any[] = [];
   for (let cursor; cursor !== null;) {
-    const page = await client.call(endpoint, { query: { ...query, limit: 1000, cursor } });
+    const page: any = await client.call(endpoint, { query: { ...query, limit: 1000, cursor } });
     items.push(...page.items);
     cursor = page.nextCursor;
   }

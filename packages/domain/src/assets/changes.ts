@@ -51,8 +51,8 @@ export function created(
   books: Books,
 ): Asset {
   const { openingDate, openingBookValue, remainingLifeMonths, ...fields } = input;
-  const asset: Asset = {
-    ...fields,
+  // Adding to a spread copy is many times slower, and an import does this for every row.
+  const asset: Asset = Object.assign(fields, {
     id: made.id,
     orgId: made.orgId,
     cost: canonical(input.cost, books.currency),
@@ -60,7 +60,7 @@ export function created(
     // An opening balance shares its asset's id, so the device and the server agree on it.
     revisions: openingRevisions(input, made.id, books.currency),
     bookValue: '',
-    status: 'active',
+    status: 'active' as const,
     lastUsageReading: null,
     lastUsageDate: null,
     pictureId: null,
@@ -72,7 +72,7 @@ export function created(
     version: 1,
     createdAt: made.at,
     updatedAt: made.at,
-  };
+  });
   return valuedOn(asset, books.today, books.currency);
 }
 
