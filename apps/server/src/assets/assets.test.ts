@@ -73,6 +73,13 @@ describeServer('assets', (server) => {
     });
   });
 
+  test('a purchase cannot move past a reading', async () => {
+    const asset = await company.addAsset({ usageUnit: 'km' });
+    await company.admin.call(api.logUsage, { params: asset, body: { date: '2024-06-01', reading: 5 } });
+    expect((await edit(asset, { purchaseDate: '2024-06-02' })).body.field).toBe('purchaseDate');
+    expect((await edit(asset, { purchaseDate: '2024-06-01' })).status).toBe(200);
+  });
+
   test('of simultaneous edits one wins', async () => {
     const asset = await company.addAsset();
     const answers = await Promise.all(['a', 'b', 'c', 'd'].map((name) => edit(asset, { name })));
