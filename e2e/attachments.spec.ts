@@ -33,7 +33,10 @@ test('a photo is downsized, becomes the picture, and only its thumbnail reaches 
   await new AssetListPage(manager.page).open(asset.tag);
   await manager.button('Remove front.jpg').click();
   await manager.answer('Remove');
-  await expect(manager.picture).toHaveJSProperty('naturalWidth', 90);
+  // The old picture and the new one are both there for a moment.
+  await expect
+    .poll(() => manager.picture.evaluateAll((images: any[]) => images.map((image) => image.naturalWidth)))
+    .toEqual([90]);
   expect(fetched.filter((url) => url.endsWith('/content'))).toEqual([]);
 });
 
