@@ -105,8 +105,10 @@ test('without a connection a file fails visibly and can be tried again', async (
   const reports = new ReportsPage(page);
   const downloads: unknown[] = [];
   page.on('download', (download) => downloads.push(download));
+  const storeLoaded = context.waitForEvent('requestfinished', (request) => request.url().endsWith('.wasm'));
   await signInAs('viewer', 'reports/register?asOf=2025-12-31');
   await expect(reports.headline).toHaveText('$24,121.05');
+  await storeLoaded;
   await context.setOffline(true);
 
   await reports.button('Save CSV').click();
