@@ -52,6 +52,9 @@ export function toDecimal(minor: Minor | bigint, currency: string): string {
   return sign + (decimals === 0 ? digits : `${digits.slice(0, -decimals)}.${digits.slice(-decimals)}`);
 }
 
+/** An amount as it was typed, with the currency's decimals: `12000` in USD is `12000.00`. */
+export const canonical = (amount: string, currency: string) => toDecimal(toMinor(amount, currency), currency);
+
 /** `"-1234.50"` as `"-1,234.50"`, on the text itself so that no digit is lost. */
 export const groupDigits = (decimal: string) =>
   decimal.replace(/\d+/, (whole) => whole.replace(/\B(?=(\d{3})+$)/g, ','));

@@ -1,8 +1,11 @@
 import {
+  type Asking,
   type AssetRequest,
   decidedProblems,
   type RequestQuery,
+  requesterProblems,
   selfApprovalProblems,
+  withRequestRejected,
 } from '@fam/domain/approvals/requests';
 import type { Asset } from '@fam/domain/assets/asset';
 import { refuseAny } from '@fam/domain/refusal';
@@ -18,7 +21,7 @@ import type { Write } from '../writes/write';
 // decisions the second sees what the first did, and is refused.
 
 type Table = 'transfers' | 'disposals';
-export type Verdict = 'approved' | 'rejected';
+type Verdict = 'approved' | 'rejected';
 
 /** A stored request with its asset's present tag and name. */
 export type RequestRow<T extends Table> = Tables[T] & Pick<AssetRequest, 'assetTag' | 'assetName'>;
@@ -53,6 +56,16 @@ export async function listRequests<T extends Table, Item>(
   if (status) query = query.where('request.status', '=', status);
   const rows: unknown[] = await query.execute();
   return toPage(rows as RequestRow<T>[], limit, toItem, ({ seq }) => seq);
+}
+
+/** The caller's own pending request, with what it takes to make it again: its asset as it was, and who asked when. */
+export async function loadOwnRequest<T extends Table>(write: Write, table: T, id: string) {
+  const pending = (await findOwned(write, table, id)) as Tables[T];
+  refuseAny([...decidedProblems(pending), ...requesterProblems(pending, write.member.id)]);
+  const asset = withRequestRejected(await loadAsset(write, pending.assetId));
+  const asking: Asking = { id, memberId: pending.requestedBy, at: pending.requestedAt };
+  const row: RequestRow<T> = { ...pending, assetTag: asset.tag, assetName: asset.name };
+  return { row, asset, asking };
 }
 
 /** Marks a pending request as decided. The caller changes the asset and records the event. */

@@ -30,6 +30,20 @@ describeServer('disposals', (server) => {
   const reject = ({ body: params }) => company.admin.attempt(api.rejectDisposal, { params, body: {} });
   const revision = { effectiveDate: '2025-03-01', usefulLifeMonths: 48, salvageValue: '0', reason: 'Worn' };
 
+  test('its requester can change a pending disposal, and the outcome follows', async () => {
+    const requested = await request({ counterparty: 'Dealer' });
+    const edit = (body, by = company.manager) =>
+      by.attempt(api.editDisposal, { params: requested.body, body });
+    expect((await edit({ recoveredAmount: '1' }, company.admin)).status).toBe(403);
+    expect((await edit({ method: 'scrap' })).body.field).toBe('complianceRef');
+    await edit({ date: '2025-01-15', recoveredAmount: '10500' });
+    expect((await approve(requested)).body).toMatchObject({
+      counterparty: 'Dealer',
+      bookValueAtDisposal: '10000.00',
+      gainLoss: '500.00',
+    });
+  });
+
   test('a sale dated 05-20 and approved on 06-20 uses the value of 05-20', async () => {
     server.setClock('2025-05-21T12:00:00Z');
     const requested = await request({ counterparty: 'Dealer' });

@@ -1,8 +1,10 @@
+import { isDeepStrictEqual } from 'node:util';
 import type { EventType } from '@fam/domain/activity/events';
 import { withRequestRejected } from '@fam/domain/approvals/requests';
 import { closedBooksProblems } from '@fam/domain/books';
 import {
   type Disposal,
+  type DisposalEdit,
   disposalProblems,
   type NewDisposal,
   requestedDisposal,
@@ -11,7 +13,7 @@ import {
 } from '@fam/domain/disposals/disposal';
 import { toDecimal, toMinor } from '@fam/domain/money';
 import { refuseAny } from '@fam/domain/refusal';
-import { decideRequest, type RequestRow, requestRowOf } from '../approvals/requests';
+import { decideRequest, loadOwnRequest, type RequestRow, requestRowOf } from '../approvals/requests';
 import { loadForChange } from '../assets/load';
 import { saveAsset } from '../assets/save';
 import { newId } from '../ids';
@@ -29,6 +31,11 @@ const convertAmounts = <From, To>(amounts: Record<Amount, From>, convert: (amoun
 export const toDisposal = ({ orgId, seq, ...row }: RequestRow<'disposals'>, currency: string): Disposal => ({
   ...row,
   ...convertAmounts(row, (amount) => toDecimal(amount, currency)),
+});
+
+const rowOf = (write: Write, disposal: Disposal) => ({
+  ...requestRowOf(write, disposal),
+  ...convertAmounts(disposal, (amount) => toMinor(amount, write.books.currency)),
 });
 
 function record(write: Write, type: EventType, disposal: Disposal) {
@@ -53,13 +60,23 @@ export async function requestDisposal(write: Write, input: NewDisposal): Promise
   refuseAny(disposalProblems(asset, input, write.books));
   const asking = { id: input.id ?? newId(), memberId: write.member.id, at: write.at };
   const disposal = requestedDisposal(asset, input, asking, currency);
-  const amounts = convertAmounts(disposal, (amount) => toMinor(amount, currency));
-  await write.db
-    .insertInto('disposals')
-    .values({ ...requestRowOf(write, disposal), ...amounts })
-    .execute();
+  await write.db.insertInto('disposals').values(rowOf(write, disposal)).execute();
   await saveAsset(write, asset, withDisposalRequested(asset));
   record(write, 'disposal.requested', disposal);
+  return disposal;
+}
+
+export async function editDisposal(write: Write, id: string, edit: DisposalEdit): Promise<Disposal> {
+  const { currency } = write.books;
+  const { row, asset, asking } = await loadOwnRequest(write, 'disposals', id);
+  const pending = toDisposal(row, currency);
+  const fields = { ...pending, ...edit };
+  refuseAny(disposalProblems(asset, fields, write.books));
+  const disposal = requestedDisposal(asset, fields, asking, currency);
+  if (isDeepStrictEqual(disposal, pending)) return disposal;
+  const changed = { ...rowOf(write, disposal), seq: row.seq };
+  await write.db.updateTable('disposals').set(changed).where('id', '=', id).execute();
+  record(write, 'disposal.edited', disposal);
   return disposal;
 }
 

@@ -19,6 +19,9 @@ const ALLOWED: [RegExp, string][] = [
   [/^GET \/reports/, 'admin manager auditor viewer'],
   [/^GET \/audits/, 'admin manager auditor'],
   [/ \/audits/, 'admin auditor'],
+  // Only its requester changes a request, and the samples are the administrator's.
+  [/^PATCH \/(transfers|disposals)/, 'admin'],
+  [/^POST \/tasks(\/:id\/cancel)?$|^PATCH \/tasks/, 'admin manager'],
   [/ \/tasks|^GET \/orders|\/orders\/:id\/(start|complete)$/, 'admin manager technician'],
   [/^POST \/assets\/:id\/(usage|condition|attachments)$|^POST \/transfers$/, 'admin manager technician'],
   [/^(?!GET)\w+ \/(assets|transfers|disposals|orders)| \/plans/, 'admin manager'],

@@ -50,8 +50,8 @@ export async function completeTask(write: Write, task: Task, input: Completion) 
   if (next) await addNextTasks(write, [next]);
 
   const values = { completedOn, ...(notes && { notes }) };
-  if (next) recordWork(write, 'maintenance.completed', done, { ...values, cost, nextDue: next.dueDate });
-  else recordWork(write, 'service.completed', done, { ...values, actualCost: cost });
+  if (task.kind === 'service') recordWork(write, 'service.completed', done, { ...values, actualCost: cost });
+  else recordWork(write, 'maintenance.completed', done, { ...values, cost, nextDue: next?.dueDate ?? null });
 
   const released = withServiceEnded(asset, task);
   const changed = conditionAfter

@@ -3,6 +3,7 @@ import { createPlan, editPlan, listPlans, stopPlan } from '@fam/domain/api/plans
 import { completeTask } from '@fam/domain/api/tasks';
 import { alertDays } from '@fam/domain/maintenance/alerts';
 import { beforeEach, describe, expect, test } from 'vitest';
+import { closeBooks } from '../testing/books';
 import { describeServer } from '../testing/engines';
 import { TODAY, type Workshop, workshop } from './testing/work';
 
@@ -56,7 +57,7 @@ describeServer('maintenance plans', (server) => {
 
   test('a completion is refused when its date or cost is wrong, or the books are closed on that day', async () => {
     const params = { id: (await shop.plan()).taskId };
-    await shop.closeBooks('2026-09-30');
+    await closeBooks(server, shop, '2026-09-30');
     const refusal = async (body) => (await shop.manager.attempt(completeTask, { params, body })).body;
     expect(await refusal({ date: '2026-10-21' })).toMatchObject({ code: 'invalid', field: 'date' });
     expect(await refusal({ date: '2023-01-01' })).toMatchObject({
@@ -72,7 +73,7 @@ describeServer('maintenance plans', (server) => {
 
   test('a plan needs one interval, a meter for usage, an assignee who does tasks and an open period', async () => {
     const unmetered = await shop.addAsset();
-    await shop.closeBooks('2026-09-30');
+    await closeBooks(server, shop, '2026-09-30');
     for (const [fields, field] of [
       [{ intervalDays: null }, 'intervalDays'],
       [{ intervalUsage: 250 }, 'intervalDays'],

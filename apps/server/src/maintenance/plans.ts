@@ -1,7 +1,7 @@
 import type { QueryOf } from '@fam/domain/api/endpoint';
 import type * as api from '@fam/domain/api/plans';
 import { fromThousandths } from '@fam/domain/assets/usage';
-import { atReading, cancelled, firstPlanTask, withPlanEdit } from '@fam/domain/maintenance/changes';
+import { atReading, firstPlanTask, withPlanEdit } from '@fam/domain/maintenance/changes';
 import type { NewPlan, PlanEdit } from '@fam/domain/maintenance/inputs';
 import type { Plan } from '@fam/domain/maintenance/records';
 import { planProblems } from '@fam/domain/maintenance/rules';
@@ -16,8 +16,9 @@ import type { Write } from '../writes/write';
 import { checkAssignee } from './assignees';
 import { planOf } from './rows';
 import { addFirstTasks, saveTasks } from './save-tasks';
-import { recordCancelled, recordEdited, recordScheduled } from './task-events';
+import { recordEdited, recordScheduled } from './task-events';
 import { loadPlanTask, openTasksOn } from './task-queries';
+import { cancelTask } from './tasks';
 
 export async function createPlan(write: Write, { id = newId(), taskId = newId(), ...input }: NewPlan) {
   const asset = await loadAsset(write, input.assetId, 'assetId');
@@ -40,13 +41,8 @@ export async function editPlan(write: Write, id: string, edit: PlanEdit) {
   return planOf(edited);
 }
 
-export async function stopPlan(write: Write, id: string) {
-  const task = await loadPlanTask(write, id);
-  const ended = cancelled(task, write.books.today);
-  await saveTasks(write, [task], [ended]);
-  recordCancelled(write, ended);
-  return planOf(ended);
-}
+export const stopPlan = async (write: Write, id: string) =>
+  planOf(await cancelTask(write, await loadPlanTask(write, id)));
 
 export async function listPlans(scope: Scope, { assetId, cursor, limit }: QueryOf<typeof api.listPlans>) {
   await findOwned(scope, 'assets', assetId, 'assetId');

@@ -13,14 +13,16 @@ type Mode = typeof REPLACE | undefined;
 async function store(write: Write, tasks: readonly Task[], parents: Mode, own: Mode): Promise<void> {
   const { db, org, books } = write;
   const plans = tasks.filter(({ planId }) => planId).map((task) => planRow(task, org.id));
-  const orders = tasks.filter(({ planId }) => !planId).map((task) => orderRow(task, org.id, books.currency));
+  const orders = tasks
+    .filter(({ serviceOrderId }) => serviceOrderId)
+    .map((task) => orderRow(task, org.id, books.currency));
   const rows = tasks.map((task) => taskRow(task, org.id, write.nextSeq(), books.currency));
   await insertRows(db, 'plans', plans, parents);
   await insertRows(db, 'serviceOrders', orders, parents);
   await insertRows(db, 'tasks', rows, own);
 }
 
-/** Stores new plans and orders, each given as its first task. */
+/** Stores new tasks, with the new plan or order that each may begin. */
 export async function addFirstTasks(write: Write, tasks: readonly Task[]): Promise<void> {
   await store(write, tasks, undefined, undefined);
   await postTaskDays(write, [], tasks);

@@ -23,9 +23,9 @@ export function recordWork(
   before?: EventValues,
 ) {
   const { id: taskId, planId, serviceOrderId, title, usageUnit } = task;
-  const about = planId
-    ? { planId, title, ...(task.intervalUsage && { unit: usageUnit }) }
-    : { serviceOrderId, description: title };
+  const about = serviceOrderId
+    ? { serviceOrderId, description: title }
+    : { planId, title, ...(task.intervalUsage && { unit: usageUnit }) };
   const asset = { id: task.assetId, tag: task.assetTag };
   write.record({ type, asset, before, after: { taskId, ...about, ...values } });
 }
@@ -33,13 +33,12 @@ export function recordWork(
 export const recordScheduled = async (write: Write, task: Task) =>
   recordWork(
     write,
-    task.planId ? 'maintenance.planned' : 'service.scheduled',
+    task.kind === 'service' ? 'service.scheduled' : 'maintenance.planned',
     task,
     await termsOf(write, task),
   );
 
-export const editedEvent = ({ planId }: Task): EventType =>
-  planId ? 'maintenance.edited' : 'service.edited';
+export const editedEvent = ({ kind }: Task): EventType => `${kind}.edited`;
 
 /** An edit that changes nothing leaves no event. */
 export async function recordEdited(write: Write, was: Task, is: Task): Promise<void> {
@@ -50,4 +49,4 @@ export async function recordEdited(write: Write, was: Task, is: Task): Promise<v
 }
 
 export const recordCancelled = (write: Write, task: Task, values?: EventValues) =>
-  recordWork(write, task.planId ? 'maintenance.stopped' : 'service.cancelled', task, values);
+  recordWork(write, task.kind === 'service' ? 'service.cancelled' : 'maintenance.stopped', task, values);

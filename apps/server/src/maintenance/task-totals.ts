@@ -5,25 +5,37 @@ import type { Db, Tables } from '../db/database';
 import { insertRows } from '../db/engine';
 import type { Scope } from '../scope';
 
+/** Task movements summed by day: what one write changes in the daily totals, or all of them recomputed. */
+export class TaskDayChange {
+  private readonly days = new Map<Day, Tables['taskDays']>();
+
+  constructor(private readonly org: Pick<Tables['organizations'], 'id' | 'currency'>) {}
+
+  add(tasks: readonly Dated[], sign: 1 | -1 = 1): void {
+    for (const { day, overdue, cost } of tasks.flatMap((task) => taskMovements(task, this.org.currency))) {
+      const sums = this.days.get(day) ?? { orgId: this.org.id, day, overdue: 0, cost: 0n };
+      sums.overdue += sign * overdue;
+      sums.cost += BigInt(sign * cost);
+      this.days.set(day, sums);
+    }
+  }
+
+  /** The days on which anything moves. */
+  rows(): Tables['taskDays'][] {
+    return [...this.days.values()].filter(({ overdue, cost }) => overdue !== 0 || cost !== 0n);
+  }
+}
+
 /** Moves the daily totals from what these tasks were to what they are. */
 export async function postTaskDays(
-  { db, org, books }: Pick<Scope, 'db' | 'org' | 'books'>,
+  { db, org }: Pick<Scope, 'db' | 'org'>,
   before: readonly Dated[],
   after: readonly Dated[],
 ): Promise<void> {
-  const days = new Map<Day, Tables['taskDays']>();
-  const add = (tasks: readonly Dated[], sign: 1 | -1) => {
-    for (const { day, overdue, cost } of tasks.flatMap((task) => taskMovements(task, books.currency))) {
-      const sums = days.get(day) ?? { orgId: org.id, day, overdue: 0, cost: 0n };
-      sums.overdue += sign * overdue;
-      sums.cost += BigInt(sign * cost);
-      days.set(day, sums);
-    }
-  };
-  add(before, -1);
-  add(after, 1);
-  const moved = [...days.values()].filter(({ overdue, cost }) => overdue !== 0 || cost !== 0n);
-  await insertRows(db, 'taskDays', moved, { key: ['orgId', 'day'], then: 'add' });
+  const change = new TaskDayChange(org);
+  change.add(before, -1);
+  change.add(after);
+  await insertRows(db, 'taskDays', change.rows(), { key: ['orgId', 'day'], then: 'add' });
 }
 
 /** How many tasks were overdue on `to`, and the cost of those completed from `from` to `to`, both included. */

@@ -1,11 +1,14 @@
+import { describeEvent } from '@fam/domain/activity/describe';
+import { voidReading } from '@fam/domain/api/assets';
 import { approveDisposal, requestDisposal } from '@fam/domain/api/disposals';
 import { changeMember, removeMember } from '@fam/domain/api/members';
 import { createPlan, editPlan, listPlans, stopPlan } from '@fam/domain/api/plans';
-import { completeOrder, getOrder, startOrder } from '@fam/domain/api/service-orders';
+import { completeOrder, editOrder, getOrder, startOrder } from '@fam/domain/api/service-orders';
 import * as api from '@fam/domain/api/tasks';
 import { addDays } from '@fam/domain/day';
 import { alertWindow } from '@fam/domain/maintenance/alerts';
 import { beforeEach, expect, test } from 'vitest';
+import { closeBooks } from '../testing/books';
 import { describeServer } from '../testing/engines';
 import { taskTotals } from './task-totals';
 import { TODAY, type Workshop, workshop } from './testing/work';
@@ -32,6 +35,83 @@ describeServer('tasks', (server) => {
     const dueDates = (await allPages(api.listTasks, {})).map(({ dueDate }) => dueDate);
     expect(dueDates).toEqual(['2026-10-19', TODAY, TODAY, '2026-10-26', '2026-10-27', null, null, null]);
     expect(await shop.manager.call(api.countTasks)).toEqual({ overdue: 1, thisWeek: 3, later: 4 });
+  });
+
+  test('a task of no plan is edited, completed or cancelled, and nothing follows it', async () => {
+    const { manager, technician } = shop;
+    const body = { assetId: shop.asset.id, title: 'Fit a guard', dueDate: '2026-10-01' };
+    const [task, spare] = [
+      await manager.call(api.createTask, { body }),
+      await manager.call(api.createTask, { body }),
+    ];
+    expect(await shop.task(task.id)).toEqual({ ...task, ...body, kind: 'maintenance', planId: null });
+    await manager.call(api.editTask, { params: task, body: { assigneeId: technician.member.id } });
+    await manager.call(api.cancelTask, { params: spare, body: {} });
+    expect(await technician.call(api.completeTask, { params: task, body: { cost: '40' } })).toMatchObject({
+      status: 'done',
+      next: null,
+    });
+    expect(await shop.openTasks()).toEqual([]);
+    expect((await manager.attempt(api.editTask, { params: task, body: { title: 'Late' } })).status).toBe(409);
+    expect(
+      (await shop.events()).map(
+        (event) => describeEvent(event, { currency: 'USD', withSubject: false }).sentence,
+      ),
+    ).toEqual([
+      'Planned maintenance',
+      'Planned maintenance',
+      'Changed a maintenance task',
+      'Stopped a maintenance task',
+      'Completed maintenance',
+    ]);
+    expect(await taskTotals(server.db, shop.org.id, '2026-01-01', '2026-10-19')).toEqual({
+      overdue: 2,
+      cost: 0n,
+    });
+    expect(await taskTotals(server.db, shop.org.id, '2026-01-01', TODAY)).toEqual({
+      overdue: 0,
+      cost: 4000n,
+    });
+  });
+
+  test('editing a task edits its plan or order', async () => {
+    const [plan, order] = [await shop.plan(), await shop.order()];
+    const body = { title: 'Later', dueDate: '2026-12-01' };
+    for (const { taskId } of [plan, order])
+      await shop.manager.call(api.editTask, { params: { id: taskId }, body });
+    expect((await shop.manager.call(listPlans, { query: { assetId: shop.asset.id } })).items).toEqual([
+      { ...plan, title: 'Later', nextDue: '2026-12-01' },
+    ]);
+    expect(await shop.manager.call(getOrder, { params: order })).toEqual({
+      ...order,
+      description: 'Later',
+      scheduledDate: '2026-12-01',
+    });
+  });
+
+  test('a task that was overdue in closed books keeps its due date', async () => {
+    const plan = await shop.plan({ nextDue: '2026-09-01' });
+    const order = await shop.order({ scheduledDate: '2026-09-01' });
+    await shop.complete((await shop.plan({ intervalDays: null, intervalUsage: 5 })).taskId);
+    const typo = await shop.read(5000);
+    server.setClock('2026-11-05T12:00:00Z');
+    await closeBooks(server, shop, '2026-10-31');
+    for (const [endpoint, params, body] of [
+      [editPlan, plan, { nextDue: '2026-12-01' }],
+      [editOrder, order, { scheduledDate: '2026-12-01' }],
+      [api.editTask, { id: plan.taskId }, { dueDate: '2026-12-01' }],
+    ])
+      expect((await shop.manager.attempt(endpoint, { params, body })).body).toMatchObject({
+        code: 'books_closed',
+        message: expect.stringContaining('2026-10-31'),
+      });
+    await shop.manager.call(voidReading, {
+      params: { id: shop.asset.id, entryId: typo.id },
+      body: { reason: 'Typo' },
+    });
+    await shop.manager.call(editPlan, { params: plan, body: { title: 'Renamed' } });
+    await shop.manager.call(stopPlan, { params: plan, body: {} });
+    expect((await taskTotals(server.db, shop.org.id, '2026-01-01', '2026-10-31')).overdue).toBe(3);
   });
 
   test('a technician sees and completes only their own, on every route', async () => {

@@ -1,11 +1,5 @@
 import { amountProblems } from '@fam/domain/books';
-import {
-  cancelled,
-  orderTask,
-  started,
-  withOrderEdit,
-  withServiceEnded,
-} from '@fam/domain/maintenance/changes';
+import { orderTask, started, withOrderEdit } from '@fam/domain/maintenance/changes';
 import type { NewOrder, OrderCompletion, OrderEdit } from '@fam/domain/maintenance/inputs';
 import { orderProblems, startProblems } from '@fam/domain/maintenance/rules';
 import { problemIf, refuseAny } from '@fam/domain/refusal';
@@ -17,8 +11,9 @@ import { checkAssignee } from '../maintenance/assignees';
 import { completeTask } from '../maintenance/complete-task';
 import { orderOf } from '../maintenance/rows';
 import { addFirstTasks, saveTasks } from '../maintenance/save-tasks';
-import { recordCancelled, recordEdited, recordScheduled, recordWork } from '../maintenance/task-events';
+import { recordEdited, recordScheduled, recordWork } from '../maintenance/task-events';
 import { loadOpenOrderTask } from '../maintenance/task-queries';
+import { cancelTask } from '../maintenance/tasks';
 import type { Write } from '../writes/write';
 
 async function checkProvider(write: Write, id: string): Promise<void> {
@@ -64,13 +59,5 @@ export async function completeOrder(write: Write, id: string, { actualCost, ...w
   return orderOf(await completeTask(write, task, { ...work, cost: actualCost }));
 }
 
-export async function cancelOrder(write: Write, id: string) {
-  const task = await loadOpenOrderTask(write, id);
-  const asset = await loadAsset(write, task.assetId);
-  const ended = cancelled(task, write.books.today);
-  await saveTasks(write, [task], [ended]);
-  const released = withServiceEnded(asset, task);
-  if (released !== asset) await saveAsset(write, asset, released);
-  recordCancelled(write, ended);
-  return orderOf(ended);
-}
+export const cancelOrder = async (write: Write, id: string) =>
+  orderOf(await cancelTask(write, await loadOpenOrderTask(write, id)));

@@ -6,6 +6,7 @@ import { type Role, ROLES } from '@fam/domain/roles';
 import { enrol, signInDirectly } from '../auth/enrol';
 import { newId } from '../ids';
 import type { Services } from '../services';
+import { commitWrite } from '../writes/commit';
 import { type Client, clientOf } from './client';
 
 export type Person = Client & { member: Member; email: string };
@@ -27,7 +28,10 @@ export async function createCompany(services: Services, url: string, organizatio
 
   async function addEntry(table: 'locations' | 'departments' | 'categories', fields: any): Promise<any> {
     const entry = { id: newId(), orgId: org.id, archived: 0, nameKey: fields.name.toLowerCase(), ...fields };
-    await services.database.db.insertInto(table).values(entry).execute();
+    await commitWrite(services, member, async (write) => {
+      await write.db.insertInto(table).values(entry).execute();
+      write.touchReferences();
+    });
     return entry;
   }
   const location = await addEntry('locations', { name: 'Plant' });

@@ -31,6 +31,7 @@ export interface Sample {
 /** Optional fields that a sample needs to be valid. Optional ids are always set. */
 const ADDED: Record<string, string[]> = {
   'PATCH /assets/:id': ['name'],
+  'PATCH /tasks/:id': ['title'],
   'POST /plans': ['intervalDays'],
   'POST /audits/:id/marks': ['result'],
 };

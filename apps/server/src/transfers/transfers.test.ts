@@ -31,6 +31,20 @@ describeServer('transfers', (server) => {
   const reject = ({ body: params }, by = company.manager) =>
     by.attempt(api.rejectTransfer, { params, body: {} });
 
+  test('its requester can change a pending transfer, under the same rules', async () => {
+    const requested = await request();
+    const edit = (body, by = company.technician) =>
+      by.attempt(api.editTransfer, { params: requested.body, body });
+    expect((await edit({ reason: 'Mine now' }, company.manager)).status).toBe(403);
+    expect((await edit({ toLocationId: null })).body.message).toContain('changes nothing');
+    expect((await edit({ effectiveDate: '2025-04-01' })).body).toEqual({
+      ...requested.body,
+      effectiveDate: '2025-04-01',
+    });
+    expect((await approve(requested)).body).toMatchObject({ toLocationId: yard.id, movedOn: '2025-04-01' });
+    expect((await edit({ reason: 'Too late' })).status).toBe(409);
+  });
+
   test('the asset moves on approval, keeps its department, and both members are on record', async () => {
     const requested = await request();
     expect(requested).toMatchObject({

@@ -1,3 +1,4 @@
+import { isDeepStrictEqual } from 'node:util';
 import type { EventType } from '@fam/domain/activity/events';
 import { withRequestRejected } from '@fam/domain/approvals/requests';
 import { Refusal, refuseAny } from '@fam/domain/refusal';
@@ -6,11 +7,12 @@ import {
   type NewTransfer,
   requestedTransfer,
   type Transfer,
+  type TransferEdit,
   transferProblems,
   withTransferApproved,
   withTransferRequested,
 } from '@fam/domain/transfers/transfer';
-import { decideRequest, type RequestRow, requestRowOf } from '../approvals/requests';
+import { decideRequest, loadOwnRequest, type RequestRow, requestRowOf } from '../approvals/requests';
 import { loadForChange } from '../assets/load';
 import { saveAsset } from '../assets/save';
 import { findOwned } from '../db/owned';
@@ -60,6 +62,19 @@ export async function requestTransfer(write: Write, input: NewTransfer): Promise
   await write.db.insertInto('transfers').values(requestRowOf(write, transfer)).execute();
   await saveAsset(write, asset, withTransferRequested(asset));
   await record(write, 'transfer.requested', transfer);
+  return transfer;
+}
+
+export async function editTransfer(write: Write, id: string, edit: TransferEdit): Promise<Transfer> {
+  const { row, asset, asking } = await loadOwnRequest(write, 'transfers', id);
+  const fields = { ...row, ...edit };
+  const transfer = requestedTransfer(asset, fields, asking);
+  if (isDeepStrictEqual(transfer, toTransfer(row))) return transfer;
+  await refuseArchivedDestination(write, transfer);
+  refuseAny(transferProblems(asset, fields, write.books));
+  const changed = { ...requestRowOf(write, transfer), seq: row.seq };
+  await write.db.updateTable('transfers').set(changed).where('id', '=', id).execute();
+  await record(write, 'transfer.edited', transfer);
   return transfer;
 }
 

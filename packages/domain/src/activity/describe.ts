@@ -31,9 +31,11 @@ const SENTENCES: Record<EventType, string> = {
   'attachment.added': 'Attached a file[ to %]',
   'attachment.removed': 'Removed a file[ from %]',
   'transfer.requested': 'Requested a transfer[ of %]',
+  'transfer.edited': 'Changed the transfer request[ for %]',
   'transfer.approved': 'Approved the transfer[ of %]',
   'transfer.rejected': 'Rejected the transfer[ of %]',
   'disposal.requested': 'Requested disposal[ of %]',
+  'disposal.edited': 'Changed the disposal request[ for %]',
   'disposal.approved': 'Approved the disposal[ of %]',
   'disposal.rejected': 'Rejected the disposal[ of %]',
   'maintenance.planned': 'Planned maintenance[ for %]',
@@ -46,6 +48,7 @@ const SENTENCES: Record<EventType, string> = {
   'service.completed': 'Completed service[ on %]',
   'service.cancelled': 'Cancelled service[ for %]',
   'audit.opened': 'Opened the audit %',
+  'audit.renamed': 'Renamed the audit %',
   'audit.marked': 'Marked[ %] in an audit',
   'audit.closed': 'Closed the audit %',
   'audit.found': 'Found[ %] in an audit',
@@ -68,6 +71,7 @@ function patternOf({ type, before, after }: Pick<ActivityEvent, 'type' | 'before
       ? 'Closed the books'
       : 'Reopened the books';
   }
+  if (after?.planId === null) return SENTENCES[type].replace('maintenance plan', 'maintenance task');
   const list = after?.list ?? before?.list;
   return typeof list === 'string' ? SENTENCES[type].replace('%', `the ${list} %`) : SENTENCES[type];
 }

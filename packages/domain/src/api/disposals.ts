@@ -1,5 +1,5 @@
 import { requestQuery } from '../approvals/requests';
-import { newDisposal, disposalRecord } from '../disposals/disposal';
+import { newDisposal, disposalEdit, disposalRecord } from '../disposals/disposal';
 import { endpoint, noFields, pageOf } from './endpoint';
 
 export const requestDisposal = endpoint({
@@ -19,6 +19,15 @@ export const listDisposals = endpoint({
   access: 'readAssets',
   query: requestQuery,
   reply: pageOf(disposalRecord),
+});
+
+export const editDisposal = endpoint({
+  method: 'PATCH',
+  path: '/disposals/:id',
+  summary: 'Change a pending disposal that the caller requested',
+  access: 'manageAssets',
+  body: disposalEdit,
+  reply: disposalRecord,
 });
 
 export const approveDisposal = endpoint({

@@ -1,8 +1,18 @@
 import { z } from 'zod';
 import * as field from '../fields';
-import { completion } from '../maintenance/inputs';
+import { completion, newTask, taskEdit } from '../maintenance/inputs';
 import { taskRecord, workDoneRecord } from '../maintenance/records';
-import { endpoint, pageOf, pageQuery } from './endpoint';
+import { endpoint, noFields, pageOf, pageQuery } from './endpoint';
+
+export const createTask = endpoint({
+  method: 'POST',
+  path: '/tasks',
+  summary: 'Open a maintenance task that does not repeat',
+  access: 'manageAssets',
+  body: newTask,
+  reply: taskRecord,
+  creates: true,
+});
 
 export const listTasks = endpoint({
   method: 'GET',
@@ -35,6 +45,24 @@ export const getTask = endpoint({
   path: '/tasks/:id',
   summary: 'Read a task',
   access: 'doTasks',
+  reply: taskRecord,
+});
+
+export const editTask = endpoint({
+  method: 'PATCH',
+  path: '/tasks/:id',
+  summary: 'Change an open task, and with it its plan or service order',
+  access: 'manageAssets',
+  body: taskEdit,
+  reply: taskRecord,
+});
+
+export const cancelTask = endpoint({
+  method: 'POST',
+  path: '/tasks/:id/cancel',
+  summary: 'Cancel an open task, which ends its plan or cancels its service order',
+  access: 'manageAssets',
+  body: noFields,
   reply: taskRecord,
 });
 

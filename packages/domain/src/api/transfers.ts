@@ -1,5 +1,5 @@
 import { requestQuery } from '../approvals/requests';
-import { newTransfer, transferRecord } from '../transfers/transfer';
+import { newTransfer, transferEdit, transferRecord } from '../transfers/transfer';
 import { endpoint, noFields, pageOf } from './endpoint';
 
 export const requestTransfer = endpoint({
@@ -19,6 +19,15 @@ export const listTransfers = endpoint({
   access: 'readAssets',
   query: requestQuery,
   reply: pageOf(transferRecord),
+});
+
+export const editTransfer = endpoint({
+  method: 'PATCH',
+  path: '/transfers/:id',
+  summary: 'Change a pending transfer that the caller requested',
+  access: 'fieldWork',
+  body: transferEdit,
+  reply: transferRecord,
 });
 
 export const approveTransfer = endpoint({

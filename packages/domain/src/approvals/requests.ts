@@ -68,6 +68,21 @@ export function selfApprovalProblems(
   return [{ field: 'requestedBy', code: 'forbidden', message }];
 }
 
+/** Anyone else could rewrite a request and then approve it, with no second person having seen it. */
+export const requesterProblems = (
+  { requestedBy }: Pick<AssetRequest, 'requestedBy'>,
+  editorId: string,
+): Problem[] =>
+  requestedBy === editorId
+    ? []
+    : [
+        {
+          field: 'requestedBy',
+          code: 'forbidden',
+          message: 'Only the member who made a request can change it.',
+        },
+      ];
+
 export const withRequestRejected = (asset: Asset): Asset => ({ ...asset, status: 'active' });
 
 /**

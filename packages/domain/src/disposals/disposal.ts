@@ -47,9 +47,18 @@ export const newDisposal = disposalFields.extend({
   version: field.version,
 });
 
+export const disposalEdit = disposalFields
+  .extend({
+    counterparty: disposalFields.shape.counterparty.unwrap(),
+    complianceRef: disposalFields.shape.complianceRef.unwrap(),
+    notes: disposalFields.shape.notes.unwrap(),
+  })
+  .partial();
+
 export type Disposal = z.output<typeof disposalRecord>;
 export type DisposalFields = z.output<typeof disposalFields>;
 export type NewDisposal = z.output<typeof newDisposal>;
+export type DisposalEdit = z.output<typeof disposalEdit>;
 
 export function disposalProblems(asset: Asset, input: DisposalFields, books: Books): Problem[] {
   const revisedOn = asset.revisions.at(-1)?.effectiveDate;

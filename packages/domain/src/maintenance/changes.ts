@@ -2,8 +2,8 @@ import type { Asset } from '../assets/asset';
 import { fromThousandths, toThousandths } from '../assets/usage';
 import type { Books } from '../books';
 import { addDays, type Day } from '../day';
-import { toDecimal, toMinor } from '../money';
-import type { Completion, NewOrder, NewPlan, OrderEdit, PlanEdit } from './inputs';
+import { canonical } from '../money';
+import type { Completion, NewOrder, NewPlan, NewTask, OrderEdit, PlanEdit, TaskEdit } from './inputs';
 import type { Task } from './records';
 
 // What each action makes of a task. The server stores the result; a device shows it until the server answers.
@@ -21,32 +21,35 @@ const OPEN = {
   notes: '',
 } as const;
 
-const taskOn = (asset: Subject, id: string) => ({
+const orKept = <T>(edited: T | undefined, kept: T): T => (edited === undefined ? kept : edited);
+
+/** A task that belongs to no plan or order. */
+export const singleTask = (asset: Subject, task: Omit<NewTask, 'assetId'> & { id: string }): Task => ({
   ...OPEN,
-  id,
+  id: task.id,
   assetId: asset.id,
   assetTag: asset.tag,
   assetName: asset.name,
   usageUnit: asset.usageUnit,
-});
-
-const exact = (amount: string, currency: string) => toDecimal(toMinor(amount, currency), currency);
-const orKept = <T>(edited: T | undefined, kept: T): T => (edited === undefined ? kept : edited);
-
-export const firstPlanTask = (asset: Subject, plan: NewPlan & { id: string; taskId: string }): Task => ({
-  ...taskOn(asset, plan.taskId),
   kind: 'maintenance',
-  title: plan.title,
-  dueDate: plan.nextDue,
-  leadDays: plan.leadDays,
-  assigneeId: plan.assigneeId,
-  planId: plan.id,
-  intervalDays: plan.intervalDays,
-  intervalUsage: plan.intervalUsage,
+  title: task.title,
+  dueDate: task.dueDate,
+  leadDays: task.leadDays,
+  assigneeId: task.assigneeId,
+  planId: null,
+  intervalDays: null,
+  intervalUsage: null,
   serviceOrderId: null,
   orderStatus: null,
   providerId: null,
   estCost: null,
+});
+
+export const firstPlanTask = (asset: Subject, plan: NewPlan & { id: string; taskId: string }): Task => ({
+  ...singleTask(asset, { ...plan, id: plan.taskId, dueDate: plan.nextDue }),
+  planId: plan.id,
+  intervalDays: plan.intervalDays,
+  intervalUsage: plan.intervalUsage,
 });
 
 export const orderTask = (
@@ -54,19 +57,17 @@ export const orderTask = (
   order: NewOrder & { id: string; taskId: string },
   currency: string,
 ): Task => ({
-  ...taskOn(asset, order.taskId),
+  ...singleTask(asset, {
+    ...order,
+    id: order.taskId,
+    title: order.description,
+    dueDate: order.scheduledDate,
+  }),
   kind: 'service',
-  title: order.description,
-  dueDate: order.scheduledDate,
-  leadDays: order.leadDays,
-  assigneeId: order.assigneeId,
-  planId: null,
-  intervalDays: null,
-  intervalUsage: null,
   serviceOrderId: order.id,
   orderStatus: 'scheduled',
   providerId: order.providerId,
-  estCost: exact(order.estCost, currency),
+  estCost: canonical(order.estCost, currency),
 });
 
 /** A usage task falls due on the day a reading reaches its threshold, and waits again if that reading is voided. */
@@ -82,7 +83,7 @@ export function atReading(task: Task, lastReading: string | null, today: Day): T
   };
 }
 
-/** The task that follows a plan's completed one, or null for a service order's. `reading` is the meter on that day. */
+/** The task that follows a plan's completed one, or null for any other. `reading` is the meter on that day. */
 export function nextTask(done: Task, id: string, completedOn: Day, reading: string | null): Task | null {
   if (done.intervalDays !== null)
     return { ...done, ...OPEN, id, dueDate: addDays(completedOn, done.intervalDays) };
@@ -97,7 +98,7 @@ export const completed = (task: Task, input: Completion, by: string, books: Book
   orderStatus: task.orderStatus && 'completed',
   endedOn: input.date ?? books.today,
   completedBy: by,
-  cost: input.cost === null ? null : exact(input.cost, books.currency),
+  cost: input.cost === null ? null : canonical(input.cost, books.currency),
   conditionAfter: input.conditionAfter,
   notes: input.notes,
 });
@@ -115,35 +116,35 @@ export const cancelled = (task: Task, today: Day): Task => ({
   endedOn: today,
 });
 
-/** Naming one kind of interval replaces the other. A new due date replaces a threshold. */
-export function withPlanEdit(task: Task, edit: PlanEdit): Task {
-  const intervalDays = orKept(edit.intervalDays, edit.intervalUsage ? null : task.intervalDays);
-  const intervalUsage = orKept(edit.intervalUsage, edit.intervalDays ? null : task.intervalUsage);
-  const dueDate = edit.nextDue ?? task.dueDate;
-  const threshold =
-    task.threshold && task.intervalUsage && intervalUsage && dueDate === task.dueDate
-      ? fromThousandths(
-          toThousandths(task.threshold) - toThousandths(task.intervalUsage) + toThousandths(intervalUsage),
-        )
-      : null;
+/** A new due date replaces a threshold. */
+export function withTaskEdit(task: Task, edit: TaskEdit): Task {
+  const dueDate = edit.dueDate ?? task.dueDate;
   return {
     ...task,
     title: edit.title ?? task.title,
     leadDays: edit.leadDays ?? task.leadDays,
     assigneeId: orKept(edit.assigneeId, task.assigneeId),
-    intervalDays,
-    intervalUsage,
     dueDate,
-    threshold,
+    threshold: dueDate === task.dueDate ? task.threshold : null,
   };
 }
 
+/** Naming one kind of interval replaces the other. */
+export function withPlanEdit(task: Task, edit: PlanEdit): Task {
+  const edited = withTaskEdit(task, { ...edit, dueDate: edit.nextDue });
+  const intervalDays = orKept(edit.intervalDays, edit.intervalUsage ? null : task.intervalDays);
+  const intervalUsage = orKept(edit.intervalUsage, edit.intervalDays ? null : task.intervalUsage);
+  const threshold =
+    edited.threshold && task.intervalUsage && intervalUsage
+      ? fromThousandths(
+          toThousandths(edited.threshold) - toThousandths(task.intervalUsage) + toThousandths(intervalUsage),
+        )
+      : null;
+  return { ...edited, intervalDays, intervalUsage, threshold };
+}
+
 export const withOrderEdit = (task: Task, edit: OrderEdit, currency: string): Task => ({
-  ...task,
-  title: edit.description ?? task.title,
-  dueDate: edit.scheduledDate ?? task.dueDate,
-  leadDays: edit.leadDays ?? task.leadDays,
-  assigneeId: orKept(edit.assigneeId, task.assigneeId),
+  ...withTaskEdit(task, { ...edit, title: edit.description, dueDate: edit.scheduledDate }),
   providerId: edit.providerId ?? task.providerId,
-  estCost: edit.estCost === undefined ? task.estCost : exact(edit.estCost, currency),
+  estCost: edit.estCost === undefined ? task.estCost : canonical(edit.estCost, currency),
 });

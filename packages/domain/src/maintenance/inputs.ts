@@ -51,6 +51,22 @@ export const newOrder = orderFields.extend({
 
 export const orderEdit = orderFields.partial();
 
+const taskFields = z.strictObject({
+  title: planFields.shape.title,
+  dueDate: planFields.shape.nextDue,
+  assigneeId,
+  leadDays,
+});
+
+export const newTask = taskFields.extend({
+  id: creation.id,
+  assetId: creation.assetId,
+  assigneeId: assigneeId.default(null),
+  leadDays: leadDays.default(0),
+});
+
+export const taskEdit = taskFields.partial();
+
 const workDone = {
   date: field.day('Completion date').optional().describe("Default: the organization's today."),
   conditionAfter: condition.nullable().default(null),
@@ -65,10 +81,11 @@ export const completion = z.strictObject({
 
 export const orderCompletion = z.strictObject({ ...workDone, actualCost: field.amount('Actual cost') });
 
-export type PlanFields = z.output<typeof planFields>;
 export type NewPlan = z.output<typeof newPlan>;
 export type PlanEdit = z.output<typeof planEdit>;
 export type NewOrder = z.output<typeof newOrder>;
 export type OrderEdit = z.output<typeof orderEdit>;
+export type NewTask = z.output<typeof newTask>;
+export type TaskEdit = z.output<typeof taskEdit>;
 export type Completion = z.output<typeof completion>;
 export type OrderCompletion = z.output<typeof orderCompletion>;

@@ -15,13 +15,28 @@ export const endedProblems = ({ status, title, endedOn }: Task): Problem[] =>
     `"${title}" was already ${status === 'done' ? 'completed' : 'cancelled'} on ${endedOn}.`,
   );
 
-/** Closed periods keep their count of overdue tasks, so a due date is not moved into them. */
-const dueDateProblems = (
+/** Closed periods keep their count of overdue tasks, so a due date moves neither into one nor out of it. */
+export function dueDateProblems(
   field: string,
   dueDate: Day | null | undefined,
+  was: Pick<Task, 'dueDate'> | undefined,
+  books: Books,
+): Problem[] {
+  if (dueDate === undefined || dueDate === was?.dueDate) return [];
+  const closed = (day?: Day | null) => closedBooksProblems(field, day ? addDays(day, 1) : null, books);
+  const wasOverdue = closed(was?.dueDate).map((problem) => ({
+    ...problem,
+    message: `${problem.message} The task was overdue then: complete it, or cancel it and schedule another.`,
+  }));
+  return wasOverdue.length > 0 ? wasOverdue : closed(dueDate);
+}
+
+export const taskProblems = (
+  asset: Pick<Asset, 'status' | 'tag'>,
+  { dueDate }: Pick<Task, 'dueDate'>,
   was: Task | undefined,
   books: Books,
-) => (dueDate && dueDate !== was?.dueDate ? closedBooksProblems(field, addDays(dueDate, 1), books) : []);
+): Problem[] => [...readOnlyProblems(asset), ...dueDateProblems('dueDate', dueDate, was, books)];
 
 /** Checks a plan as it would stand. `was` is its open task before an edit. */
 export const planProblems = (

@@ -31,9 +31,17 @@ export const newTransfer = transferFields.extend({
   version: field.version,
 });
 
+export const transferEdit = transferFields
+  .extend({
+    toLocationId: transferFields.shape.toLocationId.unwrap(),
+    toDeptId: transferFields.shape.toDeptId.unwrap(),
+  })
+  .partial();
+
 export type Transfer = z.output<typeof transferRecord>;
 export type TransferFields = z.output<typeof transferFields>;
 export type NewTransfer = z.output<typeof newTransfer>;
+export type TransferEdit = z.output<typeof transferEdit>;
 
 /** The effective date, or the approval day if that is earlier, and never before the previous move. */
 export function moveDay(asset: Asset, effectiveDate: Day, approvedOn: Day): Day {

@@ -45,12 +45,6 @@ export async function workshop(server: TestServer, organization = {}) {
     openTasks: async (query = {}) => (await manager.call(listTasks, { query })).items,
     read: (reading: number, date = TODAY) =>
       manager.call(logUsage, { params: asset, body: { date, reading } }),
-    closeBooks: (closedThrough: string) =>
-      server.db
-        .updateTable('organizations')
-        .set({ closedThrough })
-        .where('id', '=', company.org.id)
-        .execute(),
     async events() {
       const rows = await server.db
         .selectFrom('events')
