@@ -17,7 +17,8 @@ export const stampOf = (at: Date) => at.toISOString().replaceAll(':', '');
 export const backupPath = ({ backupDir }: Settings, at: Date, occasion: Occasion, epoch: string | null) =>
   join(backupDir, `register-${stampOf(at)}-${occasion}-${lineOf(epoch)}.backup`);
 
-const namesIn = (folder: string) => (existsSync(folder) && statSync(folder).isDirectory() ? readdirSync(folder) : []);
+const namesIn = (folder: string) =>
+  existsSync(folder) && statSync(folder).isDirectory() ? readdirSync(folder) : [];
 
 /** Latest first. */
 export const listBackups = ({ backupDir }: Settings) =>
@@ -33,10 +34,15 @@ export const listBackups = ({ backupDir }: Settings) =>
 /** Removes this register's daily backups that are past the retention, and what an interrupted backup left. */
 export function pruneBackups(settings: Settings, epoch: string | null, now: Date): void {
   const isOlder = (time: number, days: number) => time < now.getTime() - days * DAY_MS;
-  const daily = listBackups(settings).filter(({ occasion, line }) => occasion === 'daily' && line === lineOf(epoch));
-  for (const { path, takenAt } of daily.slice(ALWAYS_KEPT)) if (isOlder(takenAt, settings.backupDays)) rmSync(path);
+  const daily = listBackups(settings).filter(
+    ({ occasion, line }) => occasion === 'daily' && line === lineOf(epoch),
+  );
+  for (const { path, takenAt } of daily.slice(ALWAYS_KEPT))
+    if (isOlder(takenAt, settings.backupDays)) rmSync(path);
 
-  for (const name of namesIn(settings.backupDir).filter((name) => /^register-.*\.backup\.partial/.test(name))) {
+  for (const name of namesIn(settings.backupDir).filter((name) =>
+    /^register-.*\.backup\.partial/.test(name),
+  )) {
     const path = join(settings.backupDir, name);
     if (isOlder(statSync(path).mtimeMs, 1)) rmSync(path);
   }

@@ -42,7 +42,9 @@ export async function keepBackingUp(db: Db, program: string, log: FastifyBaseLog
     try {
       if (await isDue(db)) {
         pause = RETRY_MS;
-        const { stdout } = await promisify(execFile)(process.execPath, [program, 'backup', '--if-due'], { signal });
+        const { stdout } = await promisify(execFile)(process.execPath, [program, 'backup', '--if-due'], {
+          signal,
+        });
         log.info(stdout.trim());
       }
     } catch (error) {
@@ -52,7 +54,9 @@ export async function keepBackingUp(db: Db, program: string, log: FastifyBaseLog
       log.error(`daily backup: ${message}`);
       // Where the database itself is out of reach, the log is the only place left to say so.
       if (pause === RETRY_MS)
-        await writeMeta(db, 'backupFailure', JSON.stringify({ at: new Date().toISOString(), message })).catch(() => {});
+        await writeMeta(db, 'backupFailure', JSON.stringify({ at: new Date().toISOString(), message })).catch(
+          () => {},
+        );
     }
     await setTimeout(pause, null, { signal }).catch(() => {});
   }

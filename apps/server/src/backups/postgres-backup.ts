@@ -17,17 +17,26 @@ function run(program: string, args: string[], databaseUrl?: string) {
   const env = { ...process.env };
   if (databaseUrl) {
     // Other users can read a command line, so the password goes by the environment.
-    const withoutPassword = databaseUrl.replace(/^(\w+:\/\/[^:/@]*):([^/]*)@/, (_, user: string, password: string) => {
-      env.PGPASSWORD = decodeURIComponent(password);
-      return `${user}@`;
-    });
+    const withoutPassword = databaseUrl.replace(
+      /^(\w+:\/\/[^:/@]*):([^/]*)@/,
+      (_, user: string, password: string) => {
+        env.PGPASSWORD = decodeURIComponent(password);
+        return `${user}@`;
+      },
+    );
     args = [...args, '--no-password', `--dbname=${withoutPassword}`];
   }
   const child = spawn(program, args, { env });
   const complaint = text(child.stderr);
   const done = new Promise<void>((resolve, reject) => {
-    child.on('error', () => reject(new OperatorError(`${program} is not on the PATH. Install PostgreSQL's client programs.`)));
-    child.on('close', async (code) => (code === 0 ? resolve() : reject(new OperatorError((await complaint).trim() || `${program} was stopped.`))));
+    child.on('error', () =>
+      reject(new OperatorError(`${program} is not on the PATH. Install PostgreSQL's client programs.`)),
+    );
+    child.on('close', async (code) =>
+      code === 0
+        ? resolve()
+        : reject(new OperatorError((await complaint).trim() || `${program} was stopped.`)),
+    );
   });
   // A program that has failed says why itself; the broken pipe adds nothing.
   child.stdin.on('error', () => {});
@@ -63,19 +72,33 @@ async function migrationsIn(file: string, key: Buffer): Promise<string[]> {
 
 async function tablesOf(db: Db): Promise<string[]> {
   const { rows } = await sql<{ name: string }>`
-    select format('%I.%I', schemaname, tablename) as name from pg_tables where schemaname = current_schema()`.execute(db);
+    select format('%I.%I', schemaname, tablename) as name from pg_tables where schemaname = current_schema()`.execute(
+    db,
+  );
   return rows.map(({ name }) => name);
 }
 
 /** Replaces the tables in one transaction, once `keepReplaced` has saved them. Returns what that returned. */
-export async function restorePostgres(url: string, { database, key }: Storage, file: string, keepReplaced: () => Promise<string>) {
-  if (await hasOtherServers(database.db)) throw new OperatorError('A server is running on this database. Stop every one first.');
+export async function restorePostgres(
+  url: string,
+  { database, key }: Storage,
+  file: string,
+  keepReplaced: () => Promise<string>,
+) {
+  if (await hasOtherServers(database.db))
+    throw new OperatorError('A server is running on this database. Stop every one first.');
   await checkSeal(file, key);
   pendingMigrations(await migrationsIn(file, key));
   const tables = await tablesOf(database.db);
   const replaced = tables.length > 0 ? await keepReplaced() : null;
 
-  const archive = readArchive(file, key, ['--file=-', '--clean', '--if-exists', '--no-owner', '--no-privileges']);
+  const archive = readArchive(file, key, [
+    '--file=-',
+    '--clean',
+    '--if-exists',
+    '--no-owner',
+    '--no-privileges',
+  ]);
   // Awaited below, unless psql fails first.
   archive.done.catch(() => {});
   async function* script() {

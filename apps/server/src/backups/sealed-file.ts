@@ -45,9 +45,11 @@ export async function unseal(file: string, key: Buffer, destination: Writable): 
 }
 
 export async function checkSeal(file: string, key: Buffer): Promise<void> {
-  await unseal(file, key, new Writable({ write: (_chunk, _encoding, done) => done() })).catch((error: Error) => {
-    // The cipher's failure is the only one with no system error number.
-    if (error instanceof OperatorError || 'errno' in error) throw error;
-    throw new OperatorError('The backup cannot be read: it was made with another key, or is damaged.');
-  });
+  await unseal(file, key, new Writable({ write: (_chunk, _encoding, done) => done() })).catch(
+    (error: Error) => {
+      // The cipher's failure is the only one with no system error number.
+      if (error instanceof OperatorError || 'errno' in error) throw error;
+      throw new OperatorError('The backup cannot be read: it was made with another key, or is damaged.');
+    },
+  );
 }

@@ -19,13 +19,16 @@ async function withSoundCopy(file: string, key: Buffer, work?: (db: Db) => Promi
   try {
     connection = connectSqlite(file, key, { fileMustExist: true });
     const db = kyselyOver(connection);
-    if ((await appliedMigrations(db)).length === 0) throw new OperatorError('The file is not a backup of a register.');
+    if ((await appliedMigrations(db)).length === 0)
+      throw new OperatorError('The file is not a backup of a register.');
     const damage = await sqliteDamage(db);
     if (damage) throw new OperatorError(`The backup is damaged: ${damage}.`);
     await work?.(db);
   } catch (error) {
     if (!isUnreadable(error)) throw error;
-    throw new OperatorError('The backup cannot be read: it was made with another key, is damaged, or is not from SQLite.');
+    throw new OperatorError(
+      'The backup cannot be read: it was made with another key, is damaged, or is not from SQLite.',
+    );
   } finally {
     connection?.close();
   }

@@ -13,7 +13,12 @@ export async function takeBackup(settings: Settings, storage: Storage, occasion:
   const { db } = storage.database;
   const at = new Date();
   // What a restore replaces may be broken, or not a register at all.
-  const path = backupPath(settings, at, occasion, occasion === 'replaced' ? null : await readMeta(db, 'epoch'));
+  const path = backupPath(
+    settings,
+    at,
+    occasion,
+    occasion === 'replaced' ? null : await readMeta(db, 'epoch'),
+  );
   const partial = `${path}.partial`;
   try {
     mkdirSync(settings.backupDir, { recursive: true, mode: 0o700 });

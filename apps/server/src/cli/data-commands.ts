@@ -33,7 +33,9 @@ async function restoreInto(settings: Settings, key: Buffer, file: string): Promi
   if (!settings.databaseUrl) return restoreSqlite(settings, key, file);
   const storage = { database: openPostgres(settings.databaseUrl), key };
   try {
-    return await restorePostgres(settings.databaseUrl, storage, file, () => takeBackup(settings, storage, 'replaced'));
+    return await restorePostgres(settings.databaseUrl, storage, file, () =>
+      takeBackup(settings, storage, 'replaced'),
+    );
   } finally {
     await storage.database.close();
   }
@@ -41,7 +43,8 @@ async function restoreInto(settings: Settings, key: Buffer, file: string): Promi
 
 export async function restore(file: string): Promise<void> {
   const settings = safeSettings();
-  if (!statSync(file, { throwIfNoEntry: false })?.isFile()) throw new OperatorError(`There is no file ${file}.`);
+  if (!statSync(file, { throwIfNoEntry: false })?.isFile())
+    throw new OperatorError(`There is no file ${file}.`);
   const replaced = await restoreInto(settings, readKey(settings.keyFile), file);
   if (replaced) console.log(`The data that was there is kept in ${replaced}`);
   console.log(`Restored ${file}`);
@@ -50,11 +53,14 @@ export async function restore(file: string): Promise<void> {
 export async function verify(): Promise<void> {
   const { database, pending } = await openExisting(safeSettings());
   try {
-    if (pending.length > 0) throw new OperatorError('The data is from an earlier release. Start the server once to upgrade it.');
+    if (pending.length > 0)
+      throw new OperatorError('The data is from an earlier release. Start the server once to upgrade it.');
     const snapshot = await database.openSnapshot();
     const { organizations, assets, faults } = await verifyData(snapshot.db).finally(snapshot.close);
     if (faults.length > 0) throw new OperatorError(`Verification failed: ${faults.join('; ')}.`);
-    console.log(`OK: the database is sound, and the ledger equals ${counted(assets, 'asset')} in ${counted(organizations, 'organization')}.`);
+    console.log(
+      `OK: the database is sound, and the ledger equals ${counted(assets, 'asset')} in ${counted(organizations, 'organization')}.`,
+    );
   } finally {
     await database.close();
   }

@@ -14,7 +14,10 @@ export async function serve(): Promise<void> {
   refuseUnsafeServing(settings);
   const print = console.log;
   const storage = await openStorage(settings, print);
-  const server = await createServer({ ...storage, settings, now: () => new Date(), print, demo: false }, WEB_DIR);
+  const server = await createServer(
+    { ...storage, settings, now: () => new Date(), print, demo: false },
+    WEB_DIR,
+  );
 
   const closing = new AbortController();
   server.app.addHook('preClose', async () => closing.abort());

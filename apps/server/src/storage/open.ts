@@ -21,13 +21,17 @@ export interface Storage {
 const keyCheckOf = (key: Buffer) => deriveKey(key, 'check').toString('hex');
 
 const wrongKey = ({ keyFile }: Settings, what: string) =>
-  new OperatorError(`The key in ${keyFile} does not open ${what}. Put the right key back, or point FAM_KEY_FILE at it.`);
+  new OperatorError(
+    `The key in ${keyFile} does not open ${what}. Put the right key back, or point FAM_KEY_FILE at it.`,
+  );
 
 function openFile(settings: Settings, key: Buffer): Database {
   try {
     return openSqlite(databaseFile(settings), key);
   } catch (error) {
-    throw isUnreadable(error) ? wrongKey(settings, `${databaseFile(settings)}, or that file is damaged`) : error;
+    throw isUnreadable(error)
+      ? wrongKey(settings, `${databaseFile(settings)}, or that file is damaged`)
+      : error;
   }
 }
 
@@ -42,7 +46,10 @@ async function orClose<T>(database: Database, work: () => Promise<T>): Promise<T
 }
 
 /** Opens the database and reads the key. `beforeFirstUse` runs where there is no data yet. */
-async function connect(settings: Settings, beforeFirstUse: () => void): Promise<Storage & { applied: string[] }> {
+async function connect(
+  settings: Settings,
+  beforeFirstUse: () => void,
+): Promise<Storage & { applied: string[] }> {
   if (!settings.databaseUrl) {
     if (!existsSync(databaseFile(settings))) beforeFirstUse();
     const key = readKey(settings.keyFile);
@@ -58,7 +65,8 @@ async function connect(settings: Settings, beforeFirstUse: () => void): Promise<
     if (applied.length === 0) beforeFirstUse();
     const key = readKey(settings.keyFile);
     const check = applied.length > 0 ? await readMeta(database.db, 'keyCheck') : null;
-    if (check !== null && check !== keyCheckOf(key)) throw wrongKey(settings, 'this database and its backups');
+    if (check !== null && check !== keyCheckOf(key))
+      throw wrongKey(settings, 'this database and its backups');
     return { database, key, applied };
   });
 }
@@ -66,7 +74,9 @@ async function connect(settings: Settings, beforeFirstUse: () => void): Promise<
 /** For commands that work on existing data, beside a running server or not. Nothing is created or migrated. */
 export async function openExisting(settings: Settings): Promise<Storage & { pending: string[] }> {
   const { applied, ...storage } = await connect(settings, () => {
-    throw new OperatorError(`There is no register in ${settings.databaseUrl ? 'this database' : settings.dataDir} yet.`);
+    throw new OperatorError(
+      `There is no register in ${settings.databaseUrl ? 'this database' : settings.dataDir} yet.`,
+    );
   });
   return orClose(storage.database, async () => ({ ...storage, pending: pendingMigrations(applied) }));
 }
@@ -78,8 +88,13 @@ function prepareFirstStart(settings: Settings, print: (line: string) => void): v
   // Backups are data too: a new key beside them would hide the loss of the one that opens them.
   if (!hasBackups && !existsSync(settings.keyFile)) createKeyFile(settings.keyFile);
   readKey(settings.keyFile);
-  if (hasBackups) print(`Starting an empty register, though ${settings.backupDir} has backups. "restore FILE" brings one back.`);
-  print(`The encryption key is in ${settings.keyFile}. Keep a copy elsewhere: backups are useless without it.`);
+  if (hasBackups)
+    print(
+      `Starting an empty register, though ${settings.backupDir} has backups. "restore FILE" brings one back.`,
+    );
+  print(
+    `The encryption key is in ${settings.keyFile}. Keep a copy elsewhere: backups are useless without it.`,
+  );
 }
 
 /** For a server: creates the key and the database on first start, and backs up before it migrates. */
@@ -90,16 +105,20 @@ export async function openStorage(
 ): Promise<Storage> {
   if (!settings.databaseUrl) mkdirSync(settings.dataDir, { recursive: true, mode: 0o700 });
   const release = settings.databaseUrl ? () => {} : claimFolder(settings.dataDir);
-  const { applied, key, ...opened } = await connect(settings, () => prepareFirstStart(settings, print)).catch((error) => {
-    release();
-    throw error;
-  });
+  const { applied, key, ...opened } = await connect(settings, () => prepareFirstStart(settings, print)).catch(
+    (error) => {
+      release();
+      throw error;
+    },
+  );
   const database = { ...opened.database, close: () => opened.database.close().finally(release) };
 
   return orClose(database, async () => {
     if (pendingMigrations(applied, migrations).length > 0) {
       if (applied.length > 0)
-        print(`Backed up before upgrading the data: ${await takeBackup(settings, { database, key }, 'upgrade')}`);
+        print(
+          `Backed up before upgrading the data: ${await takeBackup(settings, { database, key }, 'upgrade')}`,
+        );
       await migrate(database.db, migrations);
     }
     await settleMeta(database.db, 'epoch', newId());
