@@ -6,9 +6,9 @@ import { keepFirstPage, readKey } from '@/lib/api/query-client';
 import { type AnsweredPage, fetchPage, savedAtOf, useOverlay, withdraws } from './useOverlay';
 import type { ReadOptions, ReadState } from './useRead';
 
-export type ItemOf<E> = ReplyOf<E> extends Page<infer Item> ? Item : never;
+type ItemOf<E> = ReplyOf<E> extends Page<infer Item> ? Item : never;
 
-export interface PagedRead<Item, FirstPage = unknown> extends ReadState {
+interface PagedRead<Item, FirstPage = unknown> extends ReadState {
   items: Item[];
   /** For what a reply holds beside its items. */
   firstPage: FirstPage | undefined;

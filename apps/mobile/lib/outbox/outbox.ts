@@ -8,7 +8,7 @@ import { rebased, rebasedItems, versionMoveOf, withVersion } from './versions';
 /** Sent items that the copy has caught up with still correct saved answers, so the latest are kept. */
 const SENT_KEPT = 100;
 
-export interface Entry {
+interface Entry {
   id: string;
   op: string;
   input: Input;

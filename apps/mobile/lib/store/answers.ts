@@ -2,7 +2,7 @@ import { type Endpoint, endpointKey } from '@fam/domain/api/endpoint';
 import { givenFields, type Input } from '../api/http';
 import type { Database, Statements } from './database';
 
-export interface SavedAnswer {
+interface SavedAnswer {
   reply: unknown;
   /** When it was asked for. */
   asOf: number;

@@ -13,7 +13,7 @@ import { claimStores, openStore, protectStores } from '../store/open-store';
 import { Device, type DeviceState } from './device';
 import { whenIdle } from './foreground';
 
-export interface Current extends Partial<DeviceState> {
+interface Current extends Partial<DeviceState> {
   device: Device | null;
   /** Why there is no store. The app then works online only, and a write fails while its form still holds it. */
   withoutStore: string | null;

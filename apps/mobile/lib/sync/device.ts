@@ -18,7 +18,7 @@ import { Feed, type Pulled } from './feed';
 import { inForeground } from './foreground';
 import { Known } from './known';
 
-export interface DeviceOptions {
+interface DeviceOptions {
   send: Send;
   membership: () => Membership;
   isOnline: () => boolean;

@@ -15,7 +15,7 @@ export interface Reading extends Dated {
   saved: boolean;
 }
 
-export interface Sources {
+interface Sources {
   send: Send;
   isOnline: () => boolean;
   /** The first screen does not wait for the store to open. Null: this tab has none. */

@@ -1,6 +1,6 @@
-import type { Endpoint, InputOf, ReplyOf } from '@fam/domain/api/endpoint';
+import { type Endpoint, endpointKey, type InputOf, type ReplyOf } from '@fam/domain/api/endpoint';
 import { counted } from '@fam/domain/text';
-import { call } from '../api/call';
+import { call, currentCredentials } from '../api/call';
 import { isOnline } from '../api/connection';
 import { ApiError, offlineError } from '../api/errors';
 import type { Input } from '../api/http';
@@ -9,6 +9,27 @@ import { newId } from '../ids';
 import type { Submitted } from '../outbox/replay';
 import { isQueued } from '../outbox/writes/registry';
 import { current, currentDevice } from './current';
+
+let unanswered: { request: string; idempotencyKey: string } | undefined;
+
+/** The server may have taken a write whose reply was lost, so pressing Save again sends the same key. */
+async function callOnce<E extends Endpoint>(endpoint: E, input: InputOf<E>): Promise<ReplyOf<E>> {
+  const request = JSON.stringify([endpointKey(endpoint), currentCredentials(), input]);
+  const idempotencyKey = unanswered?.request === request ? unanswered.idempotencyKey : newId();
+  unanswered = undefined;
+  return call(endpoint, input, { idempotencyKey }).catch((error: unknown) => {
+    if (error instanceof ApiError && error.passing) unanswered = { request, idempotencyKey };
+    throw error;
+  });
+}
+
+let awaited = 0;
+
+/**
+ * True for the few seconds in which a queued write waits for the server's word. A form stays open
+ * meanwhile, since a refusal would then be shown nowhere else.
+ */
+export const isAwaitingServer = () => awaited > 0;
 
 /**
  * The app's one way to write. It resolves once the server has the change, or once the device has
@@ -20,12 +41,15 @@ export async function submit<E extends Endpoint>(
   input: InputOf<E>,
 ): Promise<Submitted<ReplyOf<E>>> {
   const device = await currentDevice();
-  if (device && isQueued(endpoint))
-    return device.submit(endpoint, input as Input) as Promise<Submitted<ReplyOf<E>>>;
+  if (device && isQueued(endpoint)) {
+    awaited++;
+    const submitted = device.submit(endpoint, input as Input).finally(() => awaited--);
+    return submitted as Promise<Submitted<ReplyOf<E>>>;
+  }
   try {
     // It must not overtake what the user did before it, such as the request that it approves.
     if (isOnline()) await device?.flush();
-    return { status: 'saved', reply: await call(endpoint, input, { idempotencyKey: newId() }) };
+    return { status: 'saved', reply: await callOnce(endpoint, input) };
   } catch (error) {
     if (!(error instanceof ApiError) || error.code !== 'offline') throw error;
     const why = isQueued(endpoint) ? current.getState().withoutStore : 'This needs a connection.';

@@ -20,7 +20,7 @@ const position = z.object({
   tombstones: seq,
 });
 
-export type Position = z.output<typeof position>;
+type Position = z.output<typeof position>;
 
 function decoded(cursor: string | undefined): Position | undefined {
   try {

@@ -1,6 +1,6 @@
 import { createPlan, editPlan, stopPlan } from '@fam/domain/api/plans';
 import { cancelOrder, createOrder, editOrder, startOrder } from '@fam/domain/api/service-orders';
-import { completeTask, getTask } from '@fam/domain/api/tasks';
+import { cancelTask, completeTask, getTask } from '@fam/domain/api/tasks';
 import type { Asset } from '@fam/domain/assets/asset';
 import {
   cancelled,
@@ -131,6 +131,13 @@ export const MAINTENANCE_WRITES = [
   queued(cancelOrder, ({ params }, known) =>
     sourceStep('Cancel service', known, params.id, (task) => ({ after: cancelled(task, known.books.today) })),
   ),
+
+  queued(cancelTask, async ({ params }, known) => ({
+    label: 'Cancel task',
+    ...(await stepOf(known, params.id, await known.read(getTask, { params }), (task) => ({
+      after: cancelled(task, known.books.today),
+    }))),
+  })),
 
   queued(
     completeTask,
