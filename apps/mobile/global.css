@@ -7,6 +7,12 @@
   outline-offset: 2px;
 }
 
+/* A scrolling page or chart has no room outside its edges. */
+[tabindex='0']:not([role]):focus-visible,
+[role='tab']:focus-visible {
+  outline-offset: -2px;
+}
+
 /* A field shows its focus on the box around it. */
 input:focus-visible,
 textarea:focus-visible,

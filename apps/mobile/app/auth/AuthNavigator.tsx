@@ -2,7 +2,7 @@ import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { CreateOrganizationScreen } from '@/app/stack/people/CreateOrganizationScreen';
 import { SheetProvider } from '@/components/kit/SheetFrame';
-import { documentTitle, Header } from '@/components/navigation/Header';
+import { BrandHeader, documentTitle } from '@/components/navigation/Header';
 import { useNavigationTheme } from '@/components/navigation/useNavigationTheme';
 import { SignInScreen } from './SignInScreen';
 
@@ -18,7 +18,7 @@ export function AuthNavigator({ signedIn }: { signedIn: boolean }) {
             <Stack.Screen
               name="CreateOrganization"
               component={CreateOrganizationScreen}
-              options={{ title: 'Create organization', header: (props) => <Header {...props} /> }}
+              options={{ title: 'Create organization', header: () => <BrandHeader /> }}
             />
           ) : (
             <Stack.Screen

@@ -56,6 +56,8 @@ export function CodeStep({ email, onBack }: { email: string; onBack: () => void 
         onSubmitEditing={submit}
         error={fieldState.error?.message}
         hint={local ? 'A server with no mail set up prints the code in its console instead.' : undefined}
+        placeholder="······"
+        maxFontSizeMultiplier={1}
         inputMode="numeric"
         autoComplete="one-time-code"
         autoFocus

@@ -6,6 +6,7 @@ import { FormError } from '@/components/kit/form/FormError';
 import { TextField } from '@/components/kit/form/TextField';
 import { useSubmit } from '@/components/kit/form/useSubmit';
 import { Notice } from '@/components/kit/Notice';
+import { useWide } from '@/components/kit/useWide';
 import { useAction } from '@/hooks/useAction';
 import { call } from '@/lib/api/call';
 import { passkeysSupported, signInWithPasskey } from '@/lib/passkeys';
@@ -41,6 +42,7 @@ export function EmailStep({ email, unreachable, onRetry, onSent }: EmailStepProp
         autoComplete="email"
         autoCapitalize="none"
         autoCorrect={false}
+        autoFocus={useWide()}
         returnKeyType="send"
         onSubmitEditing={submit}
       />

@@ -13,6 +13,7 @@ import { AppLockToggle, ThemeSwitch } from '@/components/people/DeviceSettings';
 import { Group } from '@/components/people/Group';
 import { useOrganization } from '@/context/organization';
 import { useSignOut } from '@/hooks/useAccount';
+import { useRequests } from '@/hooks/useRequests';
 import { useUnsentCount } from '@/hooks/useSync';
 
 type PlainScreen = {
@@ -28,13 +29,29 @@ interface LinkProps {
   count?: number;
 }
 
+// Requests are counted from their first page.
+const MANY = 50;
+
 function Link({ to, count, ...row }: LinkProps) {
   const navigation = useNavigation();
   return (
     <ListRow
       {...row}
-      value={!!count && <Badge label={String(count)} tone="warning" />}
+      value={!!count && <Badge label={count >= MANY ? `${MANY}+` : String(count)} tone="warning" />}
       onPress={() => navigation.navigate(to)}
+    />
+  );
+}
+
+function ApprovalsLink() {
+  const pending = useRequests({ status: 'pending' });
+  return (
+    <Link
+      to="Approvals"
+      icon="checkmark-done-outline"
+      title="Approvals"
+      description="Transfers and disposals to decide"
+      count={pending.items.length}
     />
   );
 }
@@ -47,14 +64,7 @@ export function MoreScreen() {
 
   const work = (
     <Group title="Register">
-      {can('manageAssets') && (
-        <Link
-          to="Approvals"
-          icon="checkmark-done-outline"
-          title="Approvals"
-          description="Transfers and disposals to decide"
-        />
-      )}
+      {can('manageAssets') && <ApprovalsLink />}
       {can('readActivity') && (
         <Link
           to="Activity"

@@ -2,6 +2,7 @@ import { GROUP_LABELS, groupOf } from '@fam/domain/maintenance/due';
 import type { Task } from '@fam/domain/maintenance/records';
 import { View } from 'react-native';
 import { Badge } from '@/components/kit/Badge';
+import { cn } from '@/components/kit/cn';
 import { EmptyState } from '@/components/kit/EmptyState';
 import { PagedList } from '@/components/kit/PagedList';
 import { Text } from '@/components/kit/Text';
@@ -24,7 +25,7 @@ export function TasksScreen() {
     return (
       <View className="gap-2">
         {(!previous || groupOf(previous, today) !== group) && (
-          <View testID={`group-${group}`} className={`flex-row items-center gap-2 ${previous ? 'pt-3' : ''}`}>
+          <View testID={`group-${group}`} className={cn('flex-row items-center gap-2', previous && 'pt-3')}>
             <Text variant="heading" level={2}>
               {GROUP_LABELS[group]}
             </Text>

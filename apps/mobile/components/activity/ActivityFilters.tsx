@@ -3,15 +3,11 @@ import type { ActivityFilter } from '@fam/domain/api/activity';
 import { getReferences } from '@fam/domain/api/references';
 import { formatDay } from '@fam/domain/day';
 import { useState } from 'react';
-import { Button } from '@/components/kit/Button';
 import { Chip, ChipRow } from '@/components/kit/Chip';
-import { DateInput } from '@/components/kit/form/DateInput';
-import { Field } from '@/components/kit/form/Field';
 import { optionsOf } from '@/components/kit/options';
 import { RecordPicker } from '@/components/kit/RecordPicker';
-import { Sheet } from '@/components/kit/Sheet';
-import { useOrganization } from '@/context/organization';
 import { useRead } from '@/hooks/useRead';
+import { PeriodSheet } from './PeriodSheet';
 
 interface FiltersProps {
   filter: ActivityFilter;
@@ -74,31 +70,5 @@ export function ActivityFilters({ filter, onChange }: FiltersProps) {
       />
       {open === 'date' && <PeriodSheet filter={filter} onChange={onChange} onClose={close} />}
     </>
-  );
-}
-
-function PeriodSheet({ filter, onChange, onClose }: FiltersProps & { onClose: () => void }) {
-  const { today } = useOrganization();
-  const [from, setFrom] = useState(filter.from ?? null);
-  const [to, setTo] = useState(filter.to ?? null);
-  const backwards = !!from && !!to && from > to;
-  const apply = () => {
-    onChange({ ...filter, from: from ?? undefined, to: to ?? undefined });
-    onClose();
-  };
-  return (
-    <Sheet
-      title="Date"
-      subtitle="Both days included"
-      onClose={onClose}
-      footer={<Button label="Apply" disabled={backwards} onPress={apply} />}
-    >
-      <Field label="From">
-        <DateInput label="From" value={from} onChange={setFrom} max={today} clearable />
-      </Field>
-      <Field label="To" error={backwards ? 'The last day cannot be before the first.' : undefined}>
-        <DateInput label="To" value={to} onChange={setTo} max={today} invalid={backwards} clearable />
-      </Field>
-    </Sheet>
   );
 }

@@ -56,7 +56,7 @@ export function EventRow({ event, showSubject = false, threaded, onOpen }: Event
     <>
       <Text variant="strong">{sentence}</Text>
       <Text variant="caption">
-        {event.actorEmail} · {formatInstant(event.at).replaceAll(' ', '\u00a0')}
+        {formatInstant(event.at)} · {event.actorEmail}
       </Text>
     </>
   );

@@ -22,9 +22,7 @@ export function AuditProgress({ audit: { status, counts, foundRate } }: { audit:
   return (
     <View className="gap-2">
       <View className="flex-row flex-wrap items-baseline justify-between gap-x-3">
-        <Text variant="strong" numeric>
-          {label}
-        </Text>
+        <Text variant="strong">{label}</Text>
         <Text variant="caption" numeric>
           {tally(counts)}
         </Text>

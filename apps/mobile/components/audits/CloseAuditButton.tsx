@@ -35,7 +35,7 @@ export function CloseAuditButton({ id, onClosed }: { id: string; onClosed: () =>
     <Button
       label="Close audit"
       variant="secondary"
-      className="flex-1 px-3"
+      className="grow px-3"
       loading={busy}
       disabled={!useOnline()}
       onPress={() => run(close)}

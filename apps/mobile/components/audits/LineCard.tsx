@@ -59,7 +59,7 @@ export const LineCard = memo(function LineCard({ line, onEdit }: LineCardProps) 
         ) : null}
       </View>
       {onEdit && (
-        <View className={cn('flex-row gap-2', wide && 'w-[320px]')}>
+        <View className={cn('flex-row flex-wrap gap-2', wide && 'w-[320px]')}>
           <ResultCheckbox
             label={expected ? 'Found' : 'Seen here'}
             tag={tag}

@@ -5,6 +5,7 @@ import { Button } from '@/components/kit/Button';
 import { DateInput } from '@/components/kit/form/DateInput';
 import { Field } from '@/components/kit/form/Field';
 import { SelectInput } from '@/components/kit/form/SelectInput';
+import { SubmitContext } from '@/components/kit/form/submit-context';
 import { LabelledInput } from '@/components/kit/form/TextField';
 import { Sheet } from '@/components/kit/Sheet';
 
@@ -67,9 +68,11 @@ export function FieldSourceSheet({ field, sheet, source, onChange, onClose }: Fi
         />
       </Field>
       {kind === 'date' ? (
-        <Field label={valueLabel}>
-          <DateInput label={valueLabel} value={value || null} onChange={(day) => setValue(day ?? '')} />
-        </Field>
+        <SubmitContext value={apply}>
+          <Field label={valueLabel}>
+            <DateInput label={valueLabel} value={value || null} onChange={(day) => setValue(day ?? '')} />
+          </Field>
+        </SubmitContext>
       ) : (
         <LabelledInput
           label={valueLabel}

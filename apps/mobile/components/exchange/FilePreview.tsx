@@ -26,6 +26,7 @@ export function FilePreview({ file, onImported, onCancel }: FilePreviewProps) {
   const unreadable = sheet instanceof UnreadableFile;
   const page = {
     title: 'Import preview',
+    width: 'narrow' as const,
     actions: <IconButton icon="close" label="Cancel the import" onPress={onCancel} />,
   };
   // Valid UTF-8 is not another encoding by chance, so the picker stays away from such a file.

@@ -28,6 +28,7 @@ export function ImportResult({
     <SkippedRowsPage
       title="Import finished"
       subtitle={fileName}
+      width="narrow"
       actions={<IconButton icon="close" label="Back to import and export" onPress={onDone} />}
       errors={errors}
       footer={

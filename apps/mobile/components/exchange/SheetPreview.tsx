@@ -3,8 +3,10 @@ import type { ReadingChoices } from '@fam/domain/csv/reader';
 import type { Sheet } from '@fam/domain/csv/sheet';
 import type { ImportPlan } from '@fam/domain/exchange/plan-import';
 import { counted } from '@fam/domain/text';
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { type ReactNode, useState } from 'react';
 import { Button } from '@/components/kit/Button';
+import { confirmDiscard } from '@/components/kit/confirm';
 import { Notice } from '@/components/kit/Notice';
 import type { PageProps } from '@/components/kit/page';
 import { ProgressBar } from '@/components/kit/ProgressBar';
@@ -35,6 +37,7 @@ const SAVING = 2 / 3;
 
 export function SheetPreview({ sheet, onImported, children, ...page }: SheetPreviewProps) {
   const { organization } = useOrganization();
+  const navigation = useNavigation();
   const online = useOnline();
   const [choices, setChoices] = useState<ReadingChoices>({});
   const [editing, setEditing] = useState<ImportField>();
@@ -45,6 +48,10 @@ export function SheetPreview({ sheet, onImported, children, ...page }: SheetPrev
   const showsSkipped = view === 'skipped' && errors.length > 0;
   const checking = reading.result !== null && !plan && !checkError;
   const assets = counted(plan?.accepted.length ?? 0, 'asset');
+
+  usePreventRemove(Object.keys(choices).length > 0 && !saving, async ({ data }) => {
+    if (await confirmDiscard()) navigation.dispatch(data.action);
+  });
 
   const start = (checked: ImportPlan) => {
     setSaving(true);

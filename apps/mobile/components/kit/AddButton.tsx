@@ -15,7 +15,7 @@ export function AddButton({
     <Touchable
       aria-label={label}
       onPress={onPress}
-      className="absolute right-5 h-16 w-16 items-center justify-center rounded-full bg-brand"
+      className="absolute right-5 z-10 h-16 w-16 items-center justify-center rounded-full bg-brand"
       style={{ bottom: bottom + 20, boxShadow: '0 4px 12px rgba(0, 0, 0, 0.25)' }}
     >
       <Icon name="add" size={32} color="onAction" />

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Text } from './Text';
 import type { Tone } from './tones';
-import { useWide } from './useWide';
+import { useCramped, useWide } from './useWide';
 
 export interface Fact {
   label: string;
@@ -21,7 +21,8 @@ interface FactGridProps {
 
 /** Small-capital labels over bold values, two across. */
 export function FactGrid({ facts, wideColumns = 2 }: FactGridProps) {
-  const columns = useWide() ? wideColumns : 2;
+  const narrowColumns = useCramped() ? 1 : 2;
+  const columns = useWide() ? wideColumns : narrowColumns;
   return (
     <View className="-mr-3 flex-row flex-wrap gap-y-4">
       {facts

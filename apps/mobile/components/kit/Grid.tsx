@@ -1,6 +1,6 @@
 import { Children, isValidElement, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { useWide } from './useWide';
+import { useCramped, useWide } from './useWide';
 
 interface GridProps {
   columns: number;
@@ -11,7 +11,8 @@ interface GridProps {
 
 /** Equal columns that wrap, for stat cards, action tiles and fields side by side. */
 export function Grid({ columns, wideColumns = columns, gap = 12, children }: GridProps) {
-  const count = useWide() ? wideColumns : columns;
+  const narrowColumns = useCramped() ? Math.ceil(columns / 2) : columns;
+  const count = useWide() ? wideColumns : narrowColumns;
   return (
     <View className="flex-row flex-wrap" style={{ marginHorizontal: -gap / 2, rowGap: gap }}>
       {Children.toArray(children).map((child, index) => (

@@ -1,5 +1,5 @@
 import { type ReactNode, type Ref, useState } from 'react';
-import { type TextInput, type TextInputProps, View } from 'react-native';
+import { Platform, type TextInput, type TextInputProps, View } from 'react-native';
 import { useTheme } from '@/context/theme';
 import { FONTS } from '@/theme';
 import { cn } from './cn';
@@ -49,6 +49,8 @@ export function InputBox({
         placeholderTextColor={colors.quiet}
         maxFontSizeMultiplier={2}
         aria-invalid={invalid}
+        // In a browser, Enter would otherwise leave the keyboard's user with no focus at all.
+        blurOnSubmit={Platform.OS === 'web' ? false : undefined}
         {...props}
         onFocus={(event) => {
           setFocused(true);

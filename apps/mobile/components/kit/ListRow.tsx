@@ -6,6 +6,7 @@ import { IconTile } from './IconTile';
 import { Text } from './Text';
 import type { Tone } from './tones';
 import { Touchable } from './Touchable';
+import { useCramped } from './useWide';
 
 interface ListRowProps {
   title: string;
@@ -39,20 +40,24 @@ export function ListRow({
     'min-h-14 flex-1 flex-row items-center gap-3',
     card ? 'rounded-2xl px-4 py-3.5' : 'py-2.5',
   );
+  const cramped = useCramped();
+  const figure =
+    typeof value === 'string' || typeof value === 'number' ? (
+      <Text variant="strong" numeric>
+        {value}
+      </Text>
+    ) : (
+      value
+    );
   const content = (
     <>
-      {icon && <IconTile icon={icon} tone={tone} />}
+      {icon && !cramped && <IconTile icon={icon} tone={tone} />}
       <View className="flex-1">
         <Text variant="strong">{title}</Text>
         {description ? <Text variant="caption">{description}</Text> : null}
+        {cramped && <View className="flex-row">{figure}</View>}
       </View>
-      {typeof value === 'string' || typeof value === 'number' ? (
-        <Text variant="strong" numeric>
-          {value}
-        </Text>
-      ) : (
-        value
-      )}
+      {!cramped && figure}
       {onPress && !control && <Icon name="chevron-forward" size={18} color="quiet" />}
     </>
   );

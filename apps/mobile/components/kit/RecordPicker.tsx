@@ -1,17 +1,15 @@
 import { counted, fold, identityKey } from '@fam/domain/text';
-import { useMemo, useState } from 'react';
-import { View } from 'react-native';
+import { type ComponentProps, useMemo, useState } from 'react';
+import { Platform, View } from 'react-native';
 import { messageOf } from '@/lib/errors';
 import { Button } from './Button';
-import { cn } from './cn';
-import { Icon } from './Icon';
 import { Notice } from './Notice';
 import type { Option } from './options';
+import { PickerRow } from './PickerRow';
 import { SearchField } from './SearchField';
 import { Sheet } from './Sheet';
 import { SkeletonCards } from './Skeleton';
 import { Text } from './Text';
-import { Touchable } from './Touchable';
 
 export interface PickerOption<Value extends string = string> extends Option<Value> {
   /** Shown in the row in place of a long `label`, such as the last part of a path. */
@@ -87,6 +85,12 @@ function OpenPicker<Value extends string>(props: RecordPickerProps<Value>) {
   const searchable = !!onAdd || options.length >= SEARCH_FROM;
   const canAdd =
     onAdd && name !== '' && !matches.some(({ label }) => identityKey(label) === identityKey(name));
+  // A phone's search key only puts the keyboard away.
+  const chooseFirst = () => {
+    if (Platform.OS !== 'web' || name === '' || adding) return;
+    if (matches[0]) choose(matches[0].value);
+    else if (canAdd) void add();
+  };
   const emptyText = name
     ? `Nothing matches “${name}”.`
     : onAdd
@@ -100,7 +104,12 @@ function OpenPicker<Value extends string>(props: RecordPickerProps<Value>) {
       tall={options.length >= SEARCH_FROM}
       header={
         searchable && (
-          <PickerSearch key={additions} label={onAdd ? 'Search or add' : 'Search'} onChange={setSearch} />
+          <PickerSearch
+            key={additions}
+            label={onAdd ? 'Search or add' : 'Search'}
+            onChange={setSearch}
+            onSubmit={chooseFirst}
+          />
         )
       }
       footer={props.multiple && <Button label="Done" onPress={onClose} />}
@@ -139,44 +148,11 @@ function OpenPicker<Value extends string>(props: RecordPickerProps<Value>) {
 }
 
 /** Holds its own text: on a phone, props reach a sheet a render late, which would make the cursor jump. */
-function PickerSearch({ label, onChange }: { label: string; onChange: (text: string) => void }) {
+function PickerSearch({ onChange, ...field }: Omit<ComponentProps<typeof SearchField>, 'value'>) {
   const [text, setText] = useState('');
   const change = (typed: string) => {
     setText(typed);
     onChange(typed);
   };
-  return <SearchField label={label} value={text} onChange={change} />;
-}
-
-interface PickerRowProps extends Omit<PickerOption, 'value'> {
-  chosen: boolean;
-  multiple?: boolean;
-  onPress: () => void;
-}
-
-function PickerRow({ label, title, description, chosen, multiple, onPress }: PickerRowProps) {
-  return (
-    <Touchable
-      role={multiple ? 'checkbox' : 'radio'}
-      aria-checked={chosen}
-      aria-label={title && label}
-      onPress={onPress}
-      className={cn(
-        'min-h-12 flex-row items-center gap-3 rounded-2xl px-4 py-2',
-        chosen ? 'bg-good-tint' : 'bg-ground',
-      )}
-    >
-      <View className="flex-1">
-        <Text variant="strong" tone={chosen ? 'good' : undefined}>
-          {title ?? label}
-        </Text>
-        {description ? <Text variant="caption">{description}</Text> : null}
-      </View>
-      {chosen ? (
-        <Icon name={multiple ? 'checkbox' : 'checkmark-circle'} size={22} color="good" />
-      ) : (
-        multiple && <Icon name="square-outline" size={22} color="quiet" />
-      )}
-    </Touchable>
-  );
+  return <SearchField {...field} value={text} onChange={change} />;
 }

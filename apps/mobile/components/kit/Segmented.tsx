@@ -18,7 +18,11 @@ interface SegmentedProps<Value> {
 export function Segmented<Value extends string | number>(props: SegmentedProps<Value>) {
   const { label, options, value, onChange, disabled, className } = props;
   return (
-    <View role="radiogroup" aria-label={label} className={cn('flex-row rounded-2xl bg-raised', className)}>
+    <View
+      role="radiogroup"
+      aria-label={label}
+      className={cn('flex-row flex-wrap rounded-2xl bg-raised', className)}
+    >
       {options.map((option) => {
         const chosen = option.value === value;
         return (

@@ -1,12 +1,14 @@
-import { Modal, Pressable, ScrollView, View } from 'react-native';
+import { useRef } from 'react';
+import { ScrollView, View } from 'react-native';
 import { cn } from './cn';
+import { Dialog } from './Dialog';
 import type { SheetFrameProps } from './SheetFrame';
 import { useWide } from './useWide';
 
 export { Fragment as SheetProvider } from 'react';
 export { TextInput as SheetAwareInput } from 'react-native';
 
-/** In a browser a sheet is a modal dialog: it holds the focus, Escape closes it, and on a desktop it is centred. */
+/** In a browser a sheet is a dialog, at the bottom of a narrow window and in the middle of a wide one. */
 export function SheetFrame({
   visible,
   label,
@@ -17,33 +19,33 @@ export function SheetFrame({
   children,
 }: SheetFrameProps) {
   const wide = useWide();
+  const panel = useRef<View & HTMLElement>(null);
   if (!visible) return null;
+
+  // On a touch screen this would raise the keyboard over a sheet that has not been read yet.
+  const focusFirstField = () => {
+    if (!matchMedia('(pointer: coarse)').matches)
+      panel.current?.querySelector<HTMLElement>('input:enabled, select:enabled, textarea')?.focus();
+  };
   return (
-    <Modal transparent aria-label={label} onRequestClose={onRequestClose}>
+    <Dialog
+      label={label}
+      onRequestClose={onRequestClose}
+      onShow={focusFirstField}
+      className={wide ? 'justify-center' : 'justify-end'}
+    >
       <View
+        ref={panel}
         className={cn(
-          'flex-1 animate-fade items-center bg-black/50',
-          wide ? 'justify-center' : 'justify-end',
+          'max-h-[90%] w-full max-w-[560px] border-line bg-ground motion-safe:animate-rise',
+          wide ? 'rounded-3xl border' : 'rounded-t-3xl border-t',
+          tall && 'h-[680px]',
         )}
       >
-        <View
-          className={cn(
-            'z-10 max-h-[90%] w-full max-w-[560px] border-line bg-ground motion-safe:animate-rise',
-            wide ? 'rounded-3xl border' : 'rounded-t-3xl border-t',
-            tall && 'h-[680px]',
-          )}
-        >
-          <View className="gap-4 px-5 pb-3 pt-5">{header}</View>
-          <ScrollView contentContainerClassName="gap-4 px-5 pb-5 pt-1">{children}</ScrollView>
-          {footer ? <View className="gap-2 border-t border-line px-5 py-3">{footer}</View> : null}
-        </View>
-        <Pressable
-          aria-hidden
-          tabIndex={-1}
-          onPress={onRequestClose}
-          className="absolute inset-0 cursor-default"
-        />
+        <View className="gap-4 px-5 pb-3 pt-5">{header}</View>
+        <ScrollView contentContainerClassName="gap-4 px-5 pb-5 pt-1">{children}</ScrollView>
+        {footer ? <View className="gap-2 border-t border-line px-5 py-3">{footer}</View> : null}
       </View>
-    </Modal>
+    </Dialog>
   );
 }

@@ -4,7 +4,7 @@ import { cn } from './cn';
 
 /** One pulsing block; its class names give the size. */
 export const Skeleton = ({ className }: { className?: string }) => (
-  <View className={cn('h-4 animate-pulse rounded-lg bg-line', className)} />
+  <View className={cn('h-4 motion-safe:animate-pulse rounded-lg bg-line', className)} />
 );
 
 /** What stands in for cards that are still loading. */

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { Card } from './Card';
 import { Icon, type IconName } from './Icon';
-import { Text } from './Text';
+import { MOST_GROWTH, Text } from './Text';
 import { type Tone, TONES } from './tones';
 
 interface StatCardProps {
@@ -19,8 +19,8 @@ const DIGIT_WIDTH_EM = 0.62;
 /** A small label over a heavy figure, which shrinks rather than break across lines. */
 export function StatCard({ label, value, caption, icon, tone, onPress }: StatCardProps) {
   const [width, setWidth] = useState(134);
-  const { fontScale } = useWindowDimensions();
-  const fontSize = Math.max(11, Math.min(22, width / (value.length * DIGIT_WIDTH_EM * fontScale)));
+  const growth = Math.min(useWindowDimensions().fontScale, MOST_GROWTH.figure);
+  const fontSize = Math.max(11, Math.min(22, width / (value.length * DIGIT_WIDTH_EM * growth)));
   return (
     <Card onPress={onPress} className="grow gap-1" testID={`stat-${label}`}>
       <View

@@ -13,6 +13,9 @@ const VARIANTS = {
   label: 'font-semibold text-[11px] leading-[16px] uppercase tracking-[0.8px] text-quiet',
 };
 
+/** Text grows to twice its size with the system's setting. What is large already grows less, and stays whole. */
+export const MOST_GROWTH = { display: 1, title: 1.5, figure: 1.5 };
+
 const TABULAR: TextStyle = { fontVariant: ['tabular-nums'] };
 
 export interface TextProps extends NativeTextProps {
@@ -27,7 +30,7 @@ export interface TextProps extends NativeTextProps {
 export function Text({ variant = 'body', tone, numeric, level, className, style, ...props }: TextProps) {
   return (
     <NativeText
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={(MOST_GROWTH as Record<string, number>)[variant] ?? 2}
       {...(level && { role: 'heading', 'aria-level': level })}
       {...props}
       className={cn('text-ink', VARIANTS[variant], tone && TONES[tone].text, className)}

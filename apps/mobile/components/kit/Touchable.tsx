@@ -7,13 +7,24 @@ export interface TouchableProps extends Omit<PressableProps, 'onPress'> {
   ref?: Ref<View>;
 }
 
+/** The arrow keys move along a row of tabs or choices. */
+const NEIGHBOURS: Record<string, 'previousElementSibling' | 'nextElementSibling'> = {
+  ArrowLeft: 'previousElementSibling',
+  ArrowUp: 'previousElementSibling',
+  ArrowRight: 'nextElementSibling',
+  ArrowDown: 'nextElementSibling',
+};
+
 /** Whatever can be pressed: it dims under a finger or the pointer, and is a button unless given another role. */
 export function Touchable({ className, disabled, onPress, role = 'button', ...props }: TouchableProps) {
-  // In a browser only buttons answer the space bar by themselves.
+  // In a browser only buttons answer the keys by themselves.
   const onKeyDown = (event: KeyboardEvent) => {
-    if (event.key !== ' ' || disabled) return;
+    const neighbour = NEIGHBOURS[event.key];
+    const next = neighbour && event.currentTarget[neighbour];
+    if (next instanceof HTMLElement && next.role === role) next.focus();
+    else if (event.key === ' ' && !disabled) onPress?.();
+    else return;
     event.preventDefault();
-    onPress?.();
   };
   return (
     <Pressable

@@ -5,8 +5,10 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTheme } from '@/context/theme';
 import { AddButton } from './AddButton';
 import { Button } from './Button';
+import { cn } from './cn';
 import { Text } from './Text';
-import { useWide } from './useWide';
+import { useArrivalFocus } from './useArrivalFocus';
+import { useCramped, useWide } from './useWide';
 
 // What Screen, FormScreen and PagedList have in common.
 
@@ -72,9 +74,10 @@ export function usePullToRefresh(onRefresh?: () => unknown) {
 
 export function PageTitle({ title, subtitle, actions, add }: PageProps) {
   const wide = useWide();
+  const cramped = useCramped();
   return (
-    <View className="flex-row items-center gap-2">
-      <View className="flex-1">
+    <View className={cn('flex-row items-center gap-2', cramped && 'flex-wrap')}>
+      <View className={cramped ? 'w-full' : 'flex-1'}>
         <Text variant="title" level={1}>
           {title}
         </Text>
@@ -86,23 +89,31 @@ export function PageTitle({ title, subtitle, actions, add }: PageProps) {
   );
 }
 
-export function PageFrame({ add, footer, width, children }: PageProps & { children: ReactNode }) {
+interface PageFrameProps extends PageProps {
+  /** For a form. Elsewhere the keyboard meets the footer first, since a list may have no end to tab to. */
+  footerLast?: boolean;
+  children: ReactNode;
+}
+
+export function PageFrame({ add, footer, footerLast, width, children }: PageFrameProps) {
   const wide = useWide();
   const inset = useBottomInset();
   const column = useColumn(width);
-  return (
-    <View className="flex-1 bg-ground">
-      <View className="flex-1">
-        {children}
-        {add && !wide && <AddButton {...add} bottom={footer ? 0 : inset} />}
+  const bar = footer ? (
+    <View className="border-t border-line bg-ground pt-3" style={{ paddingBottom: 12 + inset }}>
+      <View className="gap-2" style={column}>
+        {footer}
       </View>
-      {footer ? (
-        <View className="border-t border-line bg-ground pt-3" style={{ paddingBottom: 12 + inset }}>
-          <View className="gap-2" style={column}>
-            {footer}
-          </View>
-        </View>
-      ) : null}
+    </View>
+  ) : null;
+  return (
+    <View ref={useArrivalFocus()} className={cn('flex-1 bg-ground', !footerLast && 'flex-col-reverse')}>
+      {!footerLast && bar}
+      <View className="flex-1">
+        {add && !wide && <AddButton {...add} bottom={footer ? 0 : inset} />}
+        {children}
+      </View>
+      {footerLast && bar}
     </View>
   );
 }

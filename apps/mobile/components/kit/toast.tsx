@@ -6,6 +6,9 @@ import { messageOf } from '@/lib/errors';
 import { cn } from './cn';
 import { Icon } from './Icon';
 import { Text } from './Text';
+import { TopLayer } from './TopLayer';
+
+const MS_PER_LETTER = 70;
 
 const useToast = create<{ message: string; failed: boolean } | null>(() => null);
 
@@ -24,38 +27,41 @@ export function ToastHost() {
   useEffect(() => {
     if (!current) return;
     AccessibilityInfo.announceForAccessibility(current.message);
-    const timer = setTimeout(() => useToast.setState(null, true), current.failed ? 8000 : 3000);
+    const readingTime = Math.max(current.failed ? 8000 : 3000, current.message.length * MS_PER_LETTER);
+    const timer = setTimeout(() => useToast.setState(null, true), readingTime);
     return () => clearTimeout(timer);
   }, [current]);
 
   return (
-    <View
-      role="status"
-      className="absolute inset-x-5 items-center"
-      style={{ bottom: bottom + 88, pointerEvents: 'none' }}
-    >
-      {current && (
-        <View
-          className={cn(
-            'max-w-[520px] flex-row items-center gap-2 rounded-2xl px-4 py-3',
-            current.failed ? 'bg-destructive' : 'bg-ink',
-          )}
-        >
-          <Icon
-            name={current.failed ? 'alert-circle' : 'checkmark-circle'}
-            size={18}
-            color={current.failed ? 'onAction' : 'ground'}
-          />
-          <Text
+    <TopLayer>
+      <View
+        role="status"
+        className="absolute inset-x-5 items-center"
+        style={{ bottom: bottom + 88, pointerEvents: 'none' }}
+      >
+        {current && (
+          <View
             className={cn(
-              'shrink font-semibold text-[14px]',
-              current.failed ? 'text-on-action' : 'text-ground',
+              'max-w-[520px] flex-row items-center gap-2 rounded-2xl px-4 py-3',
+              current.failed ? 'bg-destructive' : 'bg-ink',
             )}
           >
-            {current.message}
-          </Text>
-        </View>
-      )}
-    </View>
+            <Icon
+              name={current.failed ? 'alert-circle' : 'checkmark-circle'}
+              size={18}
+              color={current.failed ? 'onAction' : 'ground'}
+            />
+            <Text
+              className={cn(
+                'shrink font-semibold text-[14px]',
+                current.failed ? 'text-on-action' : 'text-ground',
+              )}
+            >
+              {current.message}
+            </Text>
+          </View>
+        )}
+      </View>
+    </TopLayer>
   );
 }

@@ -16,7 +16,7 @@ export function AssignmentFields<Values extends { assigneeId: string | null; lea
         name={'assigneeId' as FieldPath<Values>}
         label="Assignee"
         placeholder="Unassigned"
-        hint="With none, the alerts go to managers and admins."
+        hint="With none, managers and administrators get the alerts."
         clearable
       />
       <NumberField

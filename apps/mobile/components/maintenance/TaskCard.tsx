@@ -6,7 +6,7 @@ import { Card } from '@/components/kit/Card';
 import { Icon } from '@/components/kit/Icon';
 import { IconTile } from '@/components/kit/IconTile';
 import { Text } from '@/components/kit/Text';
-import { useWide } from '@/components/kit/useWide';
+import { useCramped, useWide } from '@/components/kit/useWide';
 import { useOrganization } from '@/context/organization';
 import { useReferences } from '@/hooks/useReferences';
 import { TaskBadges } from './TaskBadges';
@@ -17,6 +17,7 @@ export const TaskCard = memo(function TaskCard({ task }: { task: Task }) {
   const { can } = useOrganization();
   const { nameOf } = useReferences();
   const wide = useWide();
+  const cramped = useCramped();
   const people = joined(
     nameOf('provider', task.providerId),
     can('allTasks') && (task.assigneeId ? nameOf('member', task.assigneeId) : 'Unassigned'),
@@ -24,12 +25,14 @@ export const TaskCard = memo(function TaskCard({ task }: { task: Task }) {
   return (
     <Card testID="task" className="gap-3" onPress={() => navigation.navigate('Task', { id: task.id })}>
       <View className="flex-row items-center gap-3">
-        <IconTile icon={KIND_ICONS[task.kind]} tone={task.kind === 'service' ? 'info' : 'good'} />
+        {!cramped && (
+          <IconTile icon={KIND_ICONS[task.kind]} tone={task.kind === 'service' ? 'info' : 'good'} />
+        )}
         <View className="flex-1">
           <Text variant="strong" numberOfLines={2}>
             {task.title}
           </Text>
-          <Text variant="caption" numberOfLines={1}>
+          <Text variant="caption" numberOfLines={2}>
             {joined(task.assetTag, task.assetName)}
           </Text>
           {people ? (

@@ -29,6 +29,7 @@ export function TaskSummary({ task }: { task: Task }) {
       <Divider className="-mt-2" />
       <TaskBadges task={task} />
       <FactGrid
+        wideColumns={3}
         facts={[
           { label: 'Due date', value: dueDate && formatDay(dueDate) },
           repeats !== null && { label: 'Repeats', value: repeats },

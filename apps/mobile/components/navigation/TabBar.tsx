@@ -7,9 +7,8 @@ import { Icon } from '@/components/kit/Icon';
 import { Text } from '@/components/kit/Text';
 import { Touchable } from '@/components/kit/Touchable';
 import { useOrganization } from '@/context/organization';
-import { useTasksBadge } from '@/hooks/useTasksBadge';
-import { APP_NAME } from '@/theme';
-import { Logo } from './Logo';
+import { useTaskCounts } from '@/hooks/useTasks';
+import { AppName, Logo } from './Logo';
 
 interface TabsProps {
   tabs: readonly Tab[];
@@ -55,7 +54,7 @@ export function SideRail({ tabs, active, onSelect }: TabsProps) {
     <View role="navigation" className="w-60 gap-6 border-r border-line bg-card px-3 py-5">
       <View className="flex-row items-center gap-2.5 px-2">
         <Logo size={34} />
-        <Text className="font-black text-[19px] leading-[24px] tracking-tight">{APP_NAME}</Text>
+        <AppName />
       </View>
       <View role="tablist" aria-orientation="vertical" className="flex-1 gap-1">
         {tabs.map(({ name, icon, activeIcon }) => (
@@ -93,12 +92,16 @@ export function SideRail({ tabs, active, onSelect }: TabsProps) {
   );
 }
 
+/** The overdue tasks that this member sees. */
 function TasksBadge({ className }: { className?: string }) {
-  const count = useTasksBadge();
+  const count = useTaskCounts().data?.overdue;
   if (!count) return null;
   return (
     <View
       testID="tasks-badge"
+      accessible
+      role="img"
+      aria-label={`${count} overdue`}
       className={cn('min-w-[18px] items-center rounded-full bg-destructive px-1', className)}
     >
       <Text maxFontSizeMultiplier={1.3} className="font-bold text-[11px] leading-[18px] text-on-action">

@@ -11,6 +11,7 @@ import { IconTile } from '@/components/kit/IconTile';
 import { ListRow } from '@/components/kit/ListRow';
 import { Sheet } from '@/components/kit/Sheet';
 import { Text } from '@/components/kit/Text';
+import { useCramped } from '@/components/kit/useWide';
 import { useOrganization } from '@/context/organization';
 import { refreshAccount } from '@/lib/account';
 import { switchOrganization, useSessionStore } from '@/lib/session';
@@ -26,12 +27,12 @@ export function AccountCard() {
   };
   return (
     <Card hero className="flex-row items-center gap-3 px-4">
-      <IconTile icon="business" tone="brand" size={52} />
+      {!useCramped() && <IconTile icon="business" tone="brand" size={52} />}
       <View className="flex-1 items-start gap-1">
         <Text variant="heading" className="max-w-full">
           {organization.name}
         </Text>
-        <Text variant="caption" numberOfLines={1} className="max-w-full">
+        <Text variant="caption" className="max-w-full">
           {member.email}
         </Text>
         <Badge label={ROLE_LABELS[member.role]} tone="good" />

@@ -3,8 +3,7 @@ import { View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Text } from '@/components/kit/Text';
-import { Logo } from '@/components/navigation/Logo';
-import { APP_NAME } from '@/theme';
+import { AppName, Logo } from '@/components/navigation/Logo';
 
 /** The frame of each step of signing in. */
 export function AuthPage({
@@ -31,7 +30,7 @@ export function AuthPage({
       <View role="main" className="w-full max-w-[400px] gap-4 self-center">
         <View className="mb-4 flex-row items-center gap-3">
           <Logo size={48} />
-          <Text className="font-black text-[22px] leading-[28px] tracking-tight">{APP_NAME}</Text>
+          <AppName className="text-[22px]" />
         </View>
         <View className="mb-2 gap-1.5">
           <Text variant="display" level={1}>

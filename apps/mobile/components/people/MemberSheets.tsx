@@ -10,6 +10,7 @@ import { FormSheet } from '@/components/kit/form/FormSheet';
 import { SelectField } from '@/components/kit/form/SelectField';
 import { TextField } from '@/components/kit/form/TextField';
 import { optionsOf } from '@/components/kit/options';
+import { Text } from '@/components/kit/Text';
 import { toast } from '@/components/kit/toast';
 import { NeedsConnection } from '@/components/sync/NeedsConnection';
 import { useOrganization } from '@/context/organization';
@@ -94,7 +95,7 @@ export function MemberSheet({ member, onClose }: { member: Member; onClose: () =
       message: invited
         ? `${member.email} will not be able to join.`
         : `${member.email} loses access at once. What they did stays in the activity log.`,
-      confirmLabel: invited ? 'Withdraw' : 'Remove',
+      confirmLabel: invited ? 'Withdraw' : own ? 'Leave' : 'Remove',
       destructive: true,
     });
     if (!sure) return;
@@ -105,7 +106,6 @@ export function MemberSheet({ member, onClose }: { member: Member; onClose: () =
   return (
     <FormSheet
       title={invited ? 'Invitation' : 'Member'}
-      subtitle={member.email}
       form={form}
       submitLabel="Save role"
       submitDisabled={!online}
@@ -116,13 +116,17 @@ export function MemberSheet({ member, onClose }: { member: Member; onClose: () =
       }}
       footer={
         <Button
-          label={invited ? 'Withdraw invitation' : 'Remove member'}
+          label={invited ? 'Withdraw invitation' : own ? 'Leave organization' : 'Remove member'}
           variant="danger"
+          small
           disabled={!online}
           onPress={() => remove().catch((error: unknown) => showFormError(form, error))}
         />
       }
     >
+      <Text variant="strong" selectable>
+        {member.email}
+      </Text>
       <NeedsConnection action="Changing a member" />
       <RoleField control={form.control} />
     </FormSheet>

@@ -57,14 +57,17 @@ export function UnsentCard({ device, item, held }: { device: Device; item: Outbo
 
   return (
     <Card testID="unsent-change" className="gap-3">
-      <View className="flex-row items-start gap-3">
-        <View className="flex-1">
-          <Text variant="heading" level={2}>
-            {effect.subject || effect.label}
-          </Text>
-          <Text variant="caption">{`${effect.label} · ${timeAgo(item.createdAt)}${tries}`}</Text>
+      <View className="gap-1.5">
+        <Text variant="heading" level={2}>
+          {effect.subject || effect.label}
+        </Text>
+        <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1">
+          <StateBadge item={item} held={held} />
+          <Text
+            variant="caption"
+            className="shrink"
+          >{`${effect.label} · ${timeAgo(item.createdAt)}${tries}`}</Text>
         </View>
-        <StateBadge item={item} held={held} />
       </View>
       {held && <Text variant="caption">It waits for an earlier change that needs your attention.</Text>}
       {lastError && (refused || lastError.code !== 'offline') && (

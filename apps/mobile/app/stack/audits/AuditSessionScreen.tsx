@@ -20,6 +20,7 @@ import { SearchField } from '@/components/kit/SearchField';
 import { SkeletonCards } from '@/components/kit/Skeleton';
 import { Text } from '@/components/kit/Text';
 import { NeedsConnection } from '@/components/sync/NeedsConnection';
+import { SavedAt } from '@/components/sync/SavedAt';
 import { useOrganization } from '@/context/organization';
 import { useAudit, useAuditLines } from '@/hooks/useAudits';
 
@@ -32,7 +33,7 @@ export function AuditSessionScreen({ route, navigation }: ScreenProps<'AuditSess
   const [search, setSearch] = useState('');
   const [editing, setEditing] = useState<AuditLine>();
   const [scanning, setScanning] = useState(false);
-  const { data: audit, error, refetch } = useAudit(id);
+  const { data: audit, error, refetch, savedAt } = useAudit(id);
   const lines = useAuditLines(id, result, search);
   const markable = audit?.status === 'open' && can('runAudits');
   const renderLine = useCallback(
@@ -50,9 +51,9 @@ export function AuditSessionScreen({ route, navigation }: ScreenProps<'AuditSess
   const openReport = () => navigation.navigate('Report', { kind: 'audit', auditId: id });
   const footer = markable ? (
     <>
-      <NeedsConnection action="Closing the audit" />
-      <View className="flex-row gap-2">
-        <Button label="Scan or add" icon="scan" className="flex-1 px-3" onPress={() => setScanning(true)} />
+      <NeedsConnection action="Closing the audit" compact />
+      <View className="flex-row flex-wrap gap-2">
+        <Button label="Scan or add" icon="scan" className="grow px-3" onPress={() => setScanning(true)} />
         <CloseAuditButton id={id} onClosed={openReport} />
       </View>
     </>
@@ -95,6 +96,7 @@ export function AuditSessionScreen({ route, navigation }: ScreenProps<'AuditSess
               </Text>
               <AuditProgress audit={audit} />
             </Card>
+            <SavedAt at={savedAt} />
             <SearchField label="Search by tag or name" value={search} onChange={setSearch} />
             <ChipRow>
               <Chip label="All" selected={!result} onPress={() => setResult(undefined)} />

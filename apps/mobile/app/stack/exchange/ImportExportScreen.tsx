@@ -32,7 +32,7 @@ export function ImportExportScreen() {
   if (file && outcome) return <ImportResult fileName={file.name} outcome={outcome} onDone={reset} />;
   if (file) return <FilePreview file={file} onImported={setOutcome} onCancel={reset} />;
   return (
-    <Screen title="Import/Export" subtitle="CSV files for accounting, ERP and inventory">
+    <Screen title="Import/Export" subtitle="CSV files for accounting, ERP and inventory" width="narrow">
       <NeedsConnection action="Importing or exporting" />
       <SectionCard title="Import assets" icon="cloud-upload-outline">
         <Text>

@@ -3,11 +3,11 @@ import type { Member } from '@fam/domain/people/records';
 import { ROLE_LABELS } from '@fam/domain/roles';
 import { fold } from '@fam/domain/text';
 import { useState } from 'react';
-import { Badge } from '@/components/kit/Badge';
 import { EmptyState } from '@/components/kit/EmptyState';
 import { ListRow } from '@/components/kit/ListRow';
 import { PagedList } from '@/components/kit/PagedList';
 import { SearchField } from '@/components/kit/SearchField';
+import { joined } from '@/components/maintenance/wording';
 import { InviteSheet, MemberSheet } from '@/components/people/MemberSheets';
 import { ROLE_DETAILS } from '@/components/people/roles';
 import { SavedAt } from '@/components/sync/SavedAt';
@@ -44,11 +44,14 @@ export function MembersScreen() {
         renderItem={(member) => (
           <ListRow
             card
-            icon={ROLE_DETAILS[member.role].icon}
-            tone={member.status === 'invited' ? 'neutral' : 'good'}
+            icon={member.status === 'invited' ? 'mail-unread-outline' : ROLE_DETAILS[member.role].icon}
+            tone={member.status === 'invited' ? 'warning' : 'good'}
             title={member.email}
-            description={ROLE_LABELS[member.role] + (member.id === me.id ? ' · you' : '')}
-            value={member.status === 'invited' && <Badge label="Invited" tone="warning" />}
+            description={joined(
+              member.status === 'invited' && 'Invited',
+              ROLE_LABELS[member.role],
+              member.id === me.id && 'you',
+            )}
             onPress={() => setSheet(member)}
           />
         )}

@@ -33,8 +33,9 @@ export function OrganizationSettingsScreen() {
         action={{ label: 'Edit', disabled: !online, onPress: () => setSheet('details') }}
       >
         <FactGrid
+          wideColumns={3}
           facts={[
-            { label: 'Name', value: name },
+            { label: 'Name', value: name, full: true },
             { label: 'Currency', value: currency },
             { label: 'Fiscal year starts', value: monthName(fiscalStartMonth) },
             { label: 'Time zone', value: timeZone.replaceAll('_', ' ') },

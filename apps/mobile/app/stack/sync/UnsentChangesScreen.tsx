@@ -21,6 +21,11 @@ export function UnsentChangesScreen() {
   const refused = unsent.filter(({ state }) => state === 'refused');
   const waiting = unsent.filter(({ state }) => state === 'waiting');
 
+  const sendNow = async () => {
+    await device?.flush();
+    if (device?.outbox.items.some(({ lastError }) => lastError?.code === 'offline'))
+      throw new Error('The server cannot be reached. Your changes are kept, and go when it is back.');
+  };
   const discardRefused = async () => {
     const agreed = await confirm({
       title: `Discard ${counted(refused.length, 'refused change')}?`,
@@ -51,7 +56,7 @@ export function UnsentChangesScreen() {
               icon="sync"
               label="Send now"
               loading={busy}
-              onPress={() => run(() => device.flush())}
+              onPress={() => run(sendNow)}
             />
           )}
           {refused.length > 2 && (

@@ -91,8 +91,7 @@ function TaskPage({ task, onEnded }: { task: Task; onEnded: () => void }) {
       <Text variant="heading" level={2} className="pt-2">
         Work done
       </Text>
-      <TextField control={control} name="notes" label="Work notes" multiline />
-      <Grid columns={1} wideColumns={2} gap={16}>
+      <Grid columns={2}>
         <MoneyField
           control={control}
           name="cost"
@@ -108,8 +107,9 @@ function TaskPage({ task, onEnded }: { task: Task; onEnded: () => void }) {
           options={optionsOf(CONDITION_LABELS)}
           noneLabel="Unchanged"
         />
-        <DateField control={control} name="date" label="Completion date" max={today} required />
       </Grid>
+      <TextField control={control} name="notes" label="Work notes" multiline />
+      <DateField control={control} name="date" label="Completion date" max={today} required />
     </FormScreen>
   );
 }

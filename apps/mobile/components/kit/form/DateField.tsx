@@ -19,6 +19,7 @@ export function DateField<Values extends FieldValues, Output>(
   return (
     <Field {...labelling} error={fieldState.error?.message}>
       <DateInput
+        ref={field.ref}
         label={labelling.label}
         value={field.value}
         onChange={(day) => field.onChange(day ?? (nullable ? null : ''))}

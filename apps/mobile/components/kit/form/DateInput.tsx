@@ -1,6 +1,6 @@
 import { type Day, formatDay } from '@fam/domain/day';
 import DateTimePicker from '@react-native-community/datetimepicker';
-import { useState } from 'react';
+import { type Ref, useState } from 'react';
 import { Platform, View } from 'react-native';
 import { useTheme } from '@/context/theme';
 import { Button } from '../Button';
@@ -18,6 +18,8 @@ export interface DateInputProps {
   clearable?: boolean;
   invalid?: boolean;
   disabled?: boolean;
+  /** Lets a form in a browser move to the field when it is at fault. */
+  ref?: Ref<{ focus: () => void }>;
 }
 
 // The pickers work on the device's clock, where noon is safe from every daylight-saving change.

@@ -1,9 +1,10 @@
 import { EARLIEST_DAY, LATEST_DAY } from '@fam/domain/day';
-import { useEffect, useRef, useState } from 'react';
+import { type KeyboardEvent, use, useEffect, useImperativeHandle, useRef, useState } from 'react';
 import { View } from 'react-native';
 import { cn } from '../cn';
 import { boxClasses, useInputFont } from '../InputBox';
 import type { DateInputProps } from './DateInput';
+import { SubmitContext } from './submit-context';
 
 export function DateInput({
   label,
@@ -13,10 +14,20 @@ export function DateInput({
   max = LATEST_DAY,
   invalid,
   disabled,
+  ref,
 }: DateInputProps) {
   const font = useInputFont();
   const input = useRef<HTMLInputElement>(null);
   const [focused, setFocused] = useState(false);
+  const submit = use(SubmitContext);
+  useImperativeHandle(ref, () => ({ focus: () => input.current?.focus() }));
+
+  const submitOnEnter = (event: KeyboardEvent) => {
+    if (event.key !== 'Enter' || !submit) return;
+    // The focus may be back on the sheet's opener before this key has had its usual effect.
+    event.preventDefault();
+    submit();
+  };
 
   // A year passes through 0002 and 0020 while it is typed, so the field keeps its own text until it is left.
   useEffect(() => {
@@ -34,6 +45,7 @@ export function DateInput({
         max={max}
         disabled={disabled}
         onChange={({ target }) => onChange(target.value >= '1000' ? target.value : null)}
+        onKeyDown={submitOnEnter}
         onFocus={() => setFocused(true)}
         onBlur={() => setFocused(false)}
         style={{ ...font, flex: 1, minWidth: 0, height: 50, background: 'none' }}

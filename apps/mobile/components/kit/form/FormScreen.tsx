@@ -47,7 +47,7 @@ export function FormScreen<Values extends FieldValues, Output>(props: FormScreen
   const contentStyle = { ...useContentStyle(page), gap: 16 };
 
   return (
-    <PageFrame {...page}>
+    <PageFrame {...page} footerLast>
       <KeyboardAwareScrollView
         bottomOffset={48}
         keyboardShouldPersistTaps="handled"

@@ -1,0 +1,36 @@
+import { NavigationContext } from '@react-navigation/native';
+import { use, useEffect, useRef } from 'react';
+
+const isShown = (element: Element | null | undefined): element is HTMLElement =>
+  element instanceof HTMLElement && element.offsetParent !== null;
+
+/**
+ * A change of screen hides the control that had the focus. It goes to the page's title, or on coming
+ * back to the control that led away. The ref is for the page's outermost view.
+ */
+export function useArrivalFocus() {
+  const page = useRef<HTMLElement>(null);
+  const navigation = use(NavigationContext);
+
+  useEffect(() => {
+    const root = page.current;
+    let last: Element | null = null;
+    const remember = () => (last = document.activeElement);
+    const arrive = () =>
+      requestAnimationFrame(() => {
+        if (isShown(document.activeElement) || navigation?.isFocused() === false) return;
+        const title = root?.querySelector('h1');
+        title?.setAttribute('tabindex', '-1');
+        (isShown(last) ? last : title)?.focus({ preventScroll: true });
+      });
+    arrive();
+    root?.addEventListener('focusin', remember);
+    const stopListening = navigation?.addListener('focus', arrive);
+    return () => {
+      root?.removeEventListener('focusin', remember);
+      stopListening?.();
+    };
+  }, [navigation]);
+
+  return page;
+}
