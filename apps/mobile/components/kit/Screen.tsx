@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import type { ReactNode, Ref } from 'react';
 import { ScrollView, View } from 'react-native';
 import { PageFrame, type PageProps, PageTitle, useContentStyle, usePullToRefresh } from './page';
 
@@ -7,10 +7,11 @@ interface ScreenProps extends PageProps {
   onRefresh?: () => unknown;
   /** False for content that fills the screen itself, such as a camera or a document. */
   scroll?: boolean;
+  ref?: Ref<ScrollView>;
 }
 
 /** A titled page whose children stand 16 points apart. */
-export function Screen({ children, onRefresh, scroll = true, ...page }: ScreenProps) {
+export function Screen({ children, onRefresh, scroll = true, ref, ...page }: ScreenProps) {
   const style = { ...useContentStyle(page), gap: 16 };
   const refreshControl = usePullToRefresh(onRefresh);
   const content = (
@@ -23,6 +24,7 @@ export function Screen({ children, onRefresh, scroll = true, ...page }: ScreenPr
     <PageFrame {...page}>
       {scroll ? (
         <ScrollView
+          ref={ref}
           tabIndex={0}
           contentContainerStyle={style}
           refreshControl={refreshControl}
