@@ -1,7 +1,7 @@
 import { type Asset, termsOf } from '@fam/domain/assets/asset';
 import { valuedOn } from '@fam/domain/assets/changes';
 import { assetFields } from '@fam/domain/assets/inputs';
-import { insertRows } from '../db/engine';
+import { insertRows, updateRows } from '../db/bulk';
 import type { Write } from '../writes/write';
 import { TERM_COLUMNS, toRow } from './rows';
 
@@ -22,7 +22,7 @@ export async function insertAssets(write: Write, assets: readonly Asset[]): Prom
 
 export type AssetChange = readonly [before: Asset, after: Asset];
 
-/** Stores changed assets, each at most once, and returns them as stored. The caller records the events. */
+/** Stores changed assets, each at most once, and returns them. `before` is the asset as stored. The caller records the events. */
 export async function saveAssets(write: Write, changes: readonly AssetChange[]): Promise<Asset[]> {
   const { currency, today } = write.books;
   const saved = changes.map(([before, after]) => {
@@ -37,7 +37,10 @@ export async function saveAssets(write: Write, changes: readonly AssetChange[]):
     return valuedOn(asset, today, currency);
   });
   const rows = saved.map((asset) => toRow(asset, write.nextSeq(), currency));
-  await insertRows(write.db, 'assets', rows, { key: ['id'], then: 'replace' });
+  const stored = changes.map(([before]) => toRow(before, 0, currency));
+  const columns = Object.keys(rows[0] ?? {}) as (keyof (typeof rows)[number])[];
+  const changed = columns.filter((name) => rows.some((row, at) => row[name] !== stored[at]?.[name]));
+  await updateRows(write.db, 'assets', rows, changed);
   return saved;
 }
 

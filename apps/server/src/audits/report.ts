@@ -3,7 +3,7 @@ import { type AuditLine, expectedCount, type LineResult, RESULT_LABELS } from '@
 import { dayIn } from '@fam/domain/day';
 import { Refusal } from '@fam/domain/refusal';
 import { columnsFor, countFigure, type Report } from '@fam/domain/reports/report';
-import { BATCH } from '../reports/batches';
+import { BATCH } from '../db/batches';
 import type { Scope } from '../scope';
 import { listLines } from './lists';
 import { loadAudit } from './rows';

@@ -2,7 +2,7 @@ import { type Audit, type AuditLine, foundRateOf } from '@fam/domain/audits/reco
 import { searchText } from '@fam/domain/register/keys';
 import { fold } from '@fam/domain/text';
 import type { Tables } from '../db/database';
-import { insertRows } from '../db/engine';
+import { insertRows } from '../db/bulk';
 import { findOwned } from '../db/owned';
 import type { Scope } from '../scope';
 import type { Write } from '../writes/write';

@@ -1,5 +1,5 @@
 import type { Db, Tables } from './database';
-import { insertRows } from './engine';
+import { insertRows } from './bulk';
 
 type Name = Tables['meta']['name'];
 

@@ -1,17 +1,17 @@
 import { createRequire } from 'node:module';
 import { join } from 'node:path';
 import type BetterSqlite from 'better-sqlite3';
-import { Kysely, sql, SqliteDialect } from 'kysely';
+import { sql } from 'kysely';
 import { deriveKey } from '../keys';
 import { OperatorError } from '../operator-error';
 import type { Database, Db } from './database';
+import { kyselyOver } from './sqlite-statements';
 
 // The package's own types cannot be reached through its exports; its API is that of better-sqlite3.
 const Sqlite = createRequire(import.meta.url)('better-sqlite3-multiple-ciphers') as typeof BetterSqlite;
 
 export type SqliteConnection = BetterSqlite.Database;
 
-const CACHED_STATEMENTS = 500;
 const PAGE_CACHE_KIB = 64 * 1024;
 
 /** Opens an encrypted file. A wrong key or a damaged file throws here. */
@@ -28,24 +28,6 @@ export function connectSqlite(file: string, key: Buffer, options?: BetterSqlite.
     connection.close();
     throw error;
   }
-}
-
-export function kyselyOver(connection: SqliteConnection): Db {
-  const statements = new Map<string, BetterSqlite.Statement>();
-  const prepare = (text: string) => {
-    const statement = statements.get(text) ?? connection.prepare(text);
-    if (statements.size >= CACHED_STATEMENTS) statements.clear();
-    statements.set(text, statement);
-    return statement;
-  };
-  const database = {
-    prepare,
-    close: () => connection.close(),
-    get inTransaction() {
-      return connection.inTransaction;
-    },
-  };
-  return new Kysely({ dialect: new SqliteDialect({ database }) });
 }
 
 function databaseOver(connection: SqliteConnection, connectReader: () => SqliteConnection): Database {

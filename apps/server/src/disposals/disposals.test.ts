@@ -138,6 +138,7 @@ describeServer('disposals', (server) => {
       .selectFrom('ledger')
       .select('disposedCost')
       .where('orgId', '=', company.org.id)
+      .where('dayOfMonth', '>', 0)
       .execute();
     expect(ledger.reduce((sum, day) => sum + Number(day.disposedCost), 0)).toBe(1_200_000);
   });

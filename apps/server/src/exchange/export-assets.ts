@@ -2,7 +2,7 @@ import { csvHeader, csvLines } from '@fam/domain/csv/write';
 import { ASSET_EXPORT_COLUMNS, assetExportCells } from '@fam/domain/exchange/asset-export';
 import { type AssetRow, toAsset } from '../assets/rows';
 import { loadNames } from '../register/names';
-import { BATCH, inBatches } from '../reports/batches';
+import { BATCH, inBatches } from '../db/batches';
 import type { Scope } from '../scope';
 
 /** The file in pieces, by tag. Given a snapshot, an edit made meanwhile neither doubles nor drops an asset. */

@@ -1,5 +1,5 @@
 import type { Task } from '@fam/domain/maintenance/records';
-import { insertRows } from '../db/engine';
+import { insertRows } from '../db/bulk';
 import type { Write } from '../writes/write';
 import { orderRow, planRow, taskRow } from './rows';
 import { postTaskDays } from './task-totals';

@@ -2,7 +2,7 @@ import type { Day } from '@fam/domain/day';
 import { type Dated, taskMovements } from '@fam/domain/maintenance/movements';
 import { sql } from 'kysely';
 import type { Db, Tables } from '../db/database';
-import { insertRows } from '../db/engine';
+import { insertRows } from '../db/bulk';
 import type { Scope } from '../scope';
 
 /** Task movements summed by day: what one write changes in the daily totals, or all of them recomputed. */

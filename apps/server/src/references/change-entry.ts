@@ -4,7 +4,7 @@ import { ENTRY_NOUNS, type ListEntry, type ListName } from '@fam/domain/referenc
 import { entryProblems, type Placed, removalProblems } from '@fam/domain/references/rules';
 import { Refusal, refuseAny } from '@fam/domain/refusal';
 import { isDeepStrictEqual } from 'node:util';
-import { insertRows } from '../db/engine';
+import { insertRows } from '../db/bulk';
 import { findOwned } from '../db/owned';
 import { newId } from '../ids';
 import type { Write } from '../writes/write';

@@ -7,9 +7,18 @@ import { AGE_BANDS, ageBandAt, NEEDS_ATTENTION } from '@fam/domain/register/stan
 import type { Period } from '@fam/domain/reports/periods';
 import { identityKey } from '@fam/domain/text';
 import { PRESENT } from './memory/asset-rows';
-import type { TextColumn } from './memory/text-column';
 import { inSlices } from './memory/slices';
 import type { RegisterView } from './memory/register-index';
+import {
+  type AllowedPlaces,
+  keepContaining,
+  keepEqual,
+  keepEqualText,
+  keepHeld,
+  keepIf,
+  keepPlaced,
+  type Sieve,
+} from './sieves';
 
 /** A view, with what it takes to read a filter against it. */
 export interface Register extends RegisterView {
@@ -20,45 +29,16 @@ export interface Register extends RegisterView {
 
 type PlaceFilter = Pick<AssetFilter, 'locationId' | 'exactLocationId' | 'departmentId'>;
 
-/** Tests a row of `places`; null when the filter allows every place. */
-export function placeTest(
-  { rows, tree }: Register,
-  filter: PlaceFilter,
-): ((place: number) => boolean) | null {
+/** Which places a filter allows; null when it allows all. */
+export function allowedPlaces({ rows, tree }: Register, filter: PlaceFilter): AllowedPlaces | null {
   const { locationId, exactLocationId, departmentId } = filter;
   if (!locationId && !exactLocationId && !departmentId) return null;
-  const subtree = locationId ? new Set(tree.subtreeOf(locationId)) : null;
-  const locations = Uint8Array.from(rows.locations.ids, (id) =>
-    Number((subtree?.has(id) ?? true) && id === (exactLocationId ?? id)),
-  );
-  const departments = Uint8Array.from(rows.departments.ids, (id) => Number(id === (departmentId ?? id)));
-  const { location, department } = rows.places.of;
-  return (place) => (locations[location[place]!]! & departments[department[place]!]!) === 1;
-}
-
-/** Clears the marks of the rows in a range that fail one condition. */
-type Sieve = (marks: Uint8Array, from: number, to: number) => void;
-
-const keepEqual =
-  (column: Uint8Array | Int32Array, value: number): Sieve =>
-  (marks, from, to) => {
-    for (let row = from; row < to; row++) marks[row]! &= Number(column[row] === value);
-  };
-
-const keepIf =
-  (test: (row: number) => boolean): Sieve =>
-  (marks, from, to) => {
-    for (let row = from; row < to; row++) if (marks[row] === 1 && !test(row)) marks[row] = 0;
-  };
-
-const keepContaining = (texts: TextColumn, word: string): Sieve => {
-  const bytes = Buffer.from(word);
-  return (marks, from, to) => texts.keepContaining(bytes, marks, from, to);
-};
-
-function keepEqualText(texts: TextColumn, text: string): Sieve[] {
-  const length = Buffer.byteLength(text);
-  return [keepIf((row) => texts.lengthOf(row) === length), keepContaining(texts, text)];
+  const locations = rows.locations.marking(locationId ? tree.subtreeOf(locationId) : null);
+  if (exactLocationId) {
+    const exact = rows.locations.marking([exactLocationId]);
+    exact.forEach((mark, code) => (locations[code]! &= mark));
+  }
+  return { locations, departments: rows.departments.marking(departmentId ? [departmentId] : null) };
 }
 
 /** Cheapest first, so that the dearer ones see fewer rows. */
@@ -71,14 +51,14 @@ function sievesOf(
   const { category, status, condition, purchased } = rows.assets.of;
   const { categoryId, asOf, age, attention, tag } = filter;
   const day = pack(asOf ?? register.today);
-  const inPlace = placeTest(register, filter);
+  const places = allowedPlaces(register, filter);
 
   const sieves: Sieve[] = [];
   if (categoryId) sieves.push(keepEqual(category, rows.categories.find(categoryId)));
   if (filter.status) sieves.push(keepEqual(status, STATUSES.indexOf(filter.status)));
   if (filter.condition) sieves.push(keepEqual(condition, CONDITIONS.indexOf(filter.condition)));
-  if (inPlace) sieves.push(keepIf((row) => inPlace(rows.placeOn(row, placedOn))));
-  if (asOf || age || attention) sieves.push(keepIf((row) => rows.isHeld(row, day)));
+  if (places) sieves.push(keepPlaced(rows, places, placedOn));
+  if (asOf || age || attention) sieves.push(keepHeld(rows, day));
   if (age) {
     const band = AGE_BANDS.indexOf(age);
     sieves.push(keepIf((row) => ageBandAt(monthsElapsed(purchased[row]!, day)) === band));

@@ -4,17 +4,18 @@ import { Sum } from '@fam/domain/money';
 import { type Balance, balancesOf, type Flows, flowsFrom } from '@fam/domain/reports/balances';
 import type { Period } from '@fam/domain/reports/periods';
 import type { AssetRows } from '../register/memory/asset-rows';
-import { eachMarked, placeTest, type Register, select, selectPlaced } from '../register/selection';
+import { allowedPlaces, eachMarked, type Register, select, selectPlaced } from '../register/selection';
+import { type AllowedPlaces, markOfPlace } from '../register/sieves';
 
 /**
  * Adds one asset's flows to consecutive periods, where period `n` runs from after `ends[n]` through
- * `ends[n + 1]`. The asset counts in a period when its place on the period's last day passes `inPlace`.
+ * `ends[n + 1]`. The asset counts in a period when its place on the period's last day is among `places`.
  */
 function addFlows(
   rows: AssetRows,
   row: number,
   ends: readonly PackedDay[],
-  inPlace: ((place: number) => boolean) | null,
+  places: AllowedPlaces | null,
   periods: readonly Flows<Sum>[],
 ): void {
   const cost = rows.assets.of.cost[row]!;
@@ -30,7 +31,7 @@ function addFlows(
     const end = ends[at + 1]!;
     if (end < purchased) continue;
     const flows = periods[at]!;
-    const inScope = !inPlace || inPlace(rows.placeOn(row, end));
+    const inScope = !places || markOfPlace(rows, places, rows.placeOn(row, end)) === 1;
     if (inScope !== wasInScope && purchased <= after) {
       const sign = inScope ? 1 : -1;
       flows.carriedCount.add(sign);
@@ -73,13 +74,13 @@ export async function scannedBalances(register: Register, scope: Scope, periods:
   const { rows } = register;
   const ends = endsOf(periods);
   const flows = emptyFlows(periods);
-  const inPlace = placeTest(register, scope);
+  const places = allowedPlaces(register, scope);
   await eachMarked(await select(register, { categoryId: scope.categoryId }), (row) => {
     // Most assets stay put, and one look at their place settles every period.
     const place = rows.placeOn(row, ends[1]!);
-    const moves = inPlace !== null && rows.places.of.until[place]! <= ends[periods.length]!;
-    if (moves) addFlows(rows, row, ends, inPlace, flows);
-    else if (!inPlace || inPlace(place)) addFlows(rows, row, ends, null, flows);
+    const moves = places !== null && rows.places.of.until[place]! <= ends[periods.length]!;
+    if (moves) addFlows(rows, row, ends, places, flows);
+    else if (!places || markOfPlace(rows, places, place) === 1) addFlows(rows, row, ends, null, flows);
   });
   return rolled(flows);
 }

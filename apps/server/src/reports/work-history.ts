@@ -2,7 +2,7 @@ import { type Day, monthEnd, monthStart, pack } from '@fam/domain/day';
 import { monthsOf } from '@fam/domain/reports/periods';
 import type { AssetRows } from '../register/memory/asset-rows';
 import { Columns } from '../register/memory/columns';
-import { pacer } from '../register/memory/slices';
+import { pacer } from '../pacer';
 import type { Scope } from '../scope';
 import { countedAssets, endedTasks } from './work-records';
 

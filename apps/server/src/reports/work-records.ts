@@ -2,7 +2,7 @@ import { addDays, type Day, LATEST_DAY } from '@fam/domain/day';
 import type { Period } from '@fam/domain/reports/periods';
 import type { Tables } from '../db/database';
 import type { Scope } from '../scope';
-import { BATCH, inBatches, mapBatches, pastPair } from './batches';
+import { BATCH, inBatches, mapBatches, pastPair } from '../db/batches';
 
 // The tasks and audits behind three of the indicators.
 

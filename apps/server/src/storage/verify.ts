@@ -1,92 +1,42 @@
 import { WAITING } from '@fam/domain/maintenance/due';
+import { taskMovements } from '@fam/domain/maintenance/movements';
 import { toDecimal } from '@fam/domain/money';
-import { counted } from '@fam/domain/text';
-import { MOVEMENT_KINDS } from '@fam/domain/value/movements';
-import type { InferResult } from 'kysely';
-import { TERM_COLUMNS, termsOfRow } from '../assets/rows';
+import { sql } from 'kysely';
+import { bySeq } from '../db/batches';
 import type { Db, Tables } from '../db/database';
-import { exactSum, isPostgres } from '../db/engine';
+import { isPostgres } from '../db/engine';
 import { sqliteDamage } from '../db/sqlite';
-import { TaskDayChange } from '../maintenance/task-totals';
-import { BATCH, inBatches } from '../reports/batches';
-import { LedgerChange } from '../writes/ledger';
+import { verifyLedger } from '../writes/verify-ledger';
 
 type Org = Tables['organizations'];
 
-/** Where stored daily sums are not the recomputed ones, says so. A day of zeros counts as no day. */
-function differences<Sum extends string>(
-  what: string,
-  sums: readonly Sum[],
-  ...sides: ({ day: string } & Record<Sum, string | number | bigint>)[][]
-): string[] {
-  const [expected, stored] = sides.map((rows) => new Map(rows.map((row) => [row.day, row])));
-  const wrong = [...new Set(sides.flat().map(({ day }) => day))]
-    .filter((day) =>
-      sums.some((sum) => BigInt(expected?.get(day)?.[sum] ?? 0) !== BigInt(stored?.get(day)?.[sum] ?? 0)),
-    )
-    .sort();
-  return wrong.length > 0 ? [`${what} on ${counted(wrong.length, 'day')}, from ${wrong[0]}`] : [];
-}
-
-async function verifyLedger(db: Db, org: Org): Promise<{ assets: number; faults: string[] }> {
-  const ledger = new LedgerChange();
-  let assets = 0;
-  const query = db
-    .selectFrom('assets')
-    .select(['seq', ...TERM_COLUMNS])
-    .where('orgId', '=', org.id)
-    .orderBy('seq')
-    .limit(BATCH);
-  for await (const batch of inBatches<InferResult<typeof query>[number]>((last) =>
-    query.where('seq', '>', last?.seq ?? -1).execute(),
-  )) {
-    for (const row of batch) ledger.add(termsOfRow(row, org.currency));
-    assets += batch.length;
-  }
-  const days = ledger.rows(org.id);
-  const stored = await db
-    .selectFrom('ledger')
-    .select(['day', ...MOVEMENT_KINDS.map((kind) => exactSum(kind).as(kind))])
-    .where('orgId', '=', org.id)
-    .groupBy('day')
-    .execute();
-
-  const faults = differences('the ledger differs from the assets', MOVEMENT_KINDS, days, stored);
-  if (String(days.reduce((sum, day) => sum + day.additions, 0n)) !== org.lifetimeCost)
-    faults.push('the total cost differs from the assets');
-  return { assets, faults };
-}
-
 async function verifyTaskDays(db: Db, org: Org): Promise<string[]> {
-  const totals = new TaskDayChange(org);
-  const query = db
+  const differences = new Map<string, { overdue: number; cost: bigint }>();
+  const add = (day: string, overdue: number, cost: bigint) => {
+    const sums = differences.get(day) ?? { overdue: 0, cost: 0n };
+    differences.set(day, { overdue: sums.overdue + overdue, cost: sums.cost + cost });
+  };
+  const tasks = db
     .selectFrom('tasks')
     .select(['seq', 'dueDate', 'endedOn', 'cost'])
-    .where('orgId', '=', org.id)
-    .orderBy('seq')
-    .limit(BATCH);
-  for await (const batch of inBatches<InferResult<typeof query>[number]>((last) =>
-    query.where('seq', '>', last?.seq ?? -1).execute(),
-  ))
-    totals.add(
-      batch.map(({ dueDate, endedOn, cost }) => ({
+    .where('orgId', '=', org.id);
+  for await (const batch of bySeq(tasks))
+    for (const { dueDate, endedOn, cost } of batch) {
+      const task = {
         dueDate: dueDate === WAITING ? null : dueDate,
         endedOn,
         cost: toDecimal(cost ?? 0, org.currency),
-      })),
-    );
-  const stored = await db
+      };
+      for (const movement of taskMovements(task, org.currency))
+        add(movement.day, movement.overdue, BigInt(movement.cost));
+    }
+  const stored = db
     .selectFrom('taskDays')
-    .select(['day', 'overdue', exactSum('cost').as('cost')])
-    .where('orgId', '=', org.id)
-    .groupBy(['day', 'overdue'])
-    .execute();
-  return differences(
-    'the daily task totals differ from the tasks',
-    ['overdue', 'cost'],
-    totals.rows(),
-    stored,
-  );
+    .select(['day', 'overdue', sql<string>`cast(cost as text)`.as('cost')]);
+  for (const { day, overdue, cost } of await stored.where('orgId', '=', org.id).execute())
+    add(day, -overdue, -BigInt(cost));
+  const differs = [...differences.values()].some(({ overdue, cost }) => overdue !== 0 || cost !== 0n);
+  return differs ? ['the daily task totals differ from the tasks'] : [];
 }
 
 async function strayAssets(db: Db, org: Org): Promise<string[]> {

@@ -40,7 +40,7 @@ export function clientOf(url: string, token?: string, defaults: Record<string, s
     return body;
   }
 
-  return { token, send, attempt, call, get: (path: string) => send('GET', path) };
+  return { url, token, send, attempt, call, get: (path: string) => send('GET', path) };
 }
 
 export type Client = ReturnType<typeof clientOf>;

@@ -4,7 +4,7 @@ import { LIMITS } from '@fam/domain/limits';
 import { booksOf, type Member } from '@fam/domain/people/records';
 import { Refusal } from '@fam/domain/refusal';
 import type { Db, Tables } from '../db/database';
-import { insertRows } from '../db/engine';
+import { insertRows } from '../db/bulk';
 import { newId } from '../ids';
 import type { Scope } from '../scope';
 import type { Services } from '../services';
@@ -73,10 +73,7 @@ export class Write implements Scope {
   /** Stores the events, the ledger's movements and the counters. `commitWrite` calls it last. */
   async flush(): Promise<void> {
     if (this.changeCount === 0) return;
-    const movements = this.ledger.rows(this.org.id);
-    const lifetimeCost = String(
-      movements.reduce((sum, day) => sum + day.additions, BigInt(this.org.lifetimeCost)),
-    );
+    const lifetimeCost = String(BigInt(this.org.lifetimeCost) + this.ledger.additions);
     if (lifetimeCost.length > LIMITS.totalCostDigits)
       throw new Refusal(
         'invalid',
@@ -84,7 +81,7 @@ export class Write implements Scope {
         { field: 'cost' },
       );
     await insertRows(this.db, 'events', this.events);
-    await postToLedger(this.db, movements);
+    await postToLedger(this.db, this.ledger.rows(this.org.id));
     await this.db
       .updateTable('organizations')
       .set({ seq: this.seq, referencesSeq: this.referencesSeq, lifetimeCost })

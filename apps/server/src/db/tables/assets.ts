@@ -40,6 +40,9 @@ export interface AssetTables {
     actorId: string;
     voidReason: string | null;
   };
-  /** Every asset's movements, summed by day. A sum can pass 2^53, so it is read with `exactSum`. */
-  ledger: { orgId: string; day: string } & Record<MovementKind, ColumnType<never, bigint, bigint>>;
+  /** Every asset's movements, summed by day and by month. A sum can pass 2^53, so it is read with `exactSum`. */
+  ledger: { orgId: string; dayOfMonth: number; day: string } & Record<
+    MovementKind,
+    ColumnType<never, bigint, bigint>
+  >;
 }

@@ -1,7 +1,7 @@
 import type { SortKey } from '@fam/domain/register/keys';
+import { pacer } from '../../pacer';
 import type { AssetRows } from './asset-rows';
 import { Columns } from './columns';
-import { pacer } from './slices';
 
 /** A place in an order that outlasts the row it was read from: the sort's key, then the tag key. */
 export type Position = readonly [key: string | number, tagKey: string];

@@ -1,8 +1,8 @@
 import { type Day, pack, unpack } from '@fam/domain/day';
 import { columnsFor, type Report } from '@fam/domain/reports/report';
 import type { AssetRows } from '../../register/memory/asset-rows';
-import { pacer } from '../../register/memory/slices';
-import { BATCH } from '../batches';
+import { pacer } from '../../pacer';
+import { BATCH } from '../../db/batches';
 import type { RegisterRequest } from './request';
 
 // What the reports with one line for each asset share. A line is a row of the index.

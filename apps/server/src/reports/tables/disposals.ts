@@ -1,7 +1,7 @@
 import { METHOD_LABELS } from '@fam/domain/disposals/disposal';
 import { columnsFor, countFigure, type Report, totalFigure } from '@fam/domain/reports/report';
 import type { Tables } from '../../db/database';
-import { BATCH, inBatches, pastPair } from '../batches';
+import { BATCH, inBatches, pastPair } from '../../db/batches';
 import { approvalColumns, identityColumns, recordLines, type WithAsset } from './record-lines';
 import type { RecordsRequest } from './request';
 

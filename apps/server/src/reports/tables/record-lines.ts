@@ -2,7 +2,7 @@ import { columnsFor, type Report } from '@fam/domain/reports/report';
 import { type AssetRow, TERM_COLUMNS } from '../../assets/rows';
 import { among } from '../../db/engine';
 import { readMembers } from '../../references/lists';
-import { mapBatches } from '../batches';
+import { mapBatches } from '../../db/batches';
 import type { RecordsRequest } from './request';
 
 // What the reports on disposals, transfers and tasks share: each line is a record with its asset.

@@ -2,7 +2,7 @@ import { columnsFor, countFigure, type Report } from '@fam/domain/reports/report
 import { bookValueOn } from '@fam/domain/value/book-value';
 import { termsOfRow } from '../../assets/rows';
 import type { Tables } from '../../db/database';
-import { BATCH, inBatches, pastPair } from '../batches';
+import { BATCH, inBatches, pastPair } from '../../db/batches';
 import { approvalColumns, identityColumns, recordLines, type WithAsset } from './record-lines';
 import type { RecordsRequest } from './request';
 

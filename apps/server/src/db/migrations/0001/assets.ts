@@ -43,6 +43,9 @@ export async function createAssetTables(ddl: Ddl) {
     check ("salvageValue" between 0 and cost))`);
   await ddl(`create unique index "assetsByTag" on assets ("orgId", "tagKey")`);
   await ddl(`create index "assetsBySeq" on assets ("orgId", seq)`);
+  await ddl(`create index "assetsByLocation" on assets ("orgId", "locationId")`);
+  await ddl(`create index "assetsByDepartment" on assets ("orgId", "departmentId")`);
+  await ddl(`create index "assetsByCategory" on assets ("orgId", "categoryId")`);
 
   await ddl(`create table "usageEntries" (
     id KEY primary key,
@@ -56,8 +59,10 @@ export async function createAssetTables(ddl: Ddl) {
     "voidReason" text)`);
   await ddl(`create index "usageEntriesByAsset" on "usageEntries" ("assetId", seq)`);
 
+  // An asset is charged on the same day of each month, so this key puts its rows on one or two pages.
   const ledger = `create table ledger (
     "orgId" KEY not null,
+    "dayOfMonth" integer not null,
     day KEY not null,
     "assetCount" bigint not null,
     additions bigint not null,
@@ -65,7 +70,7 @@ export async function createAssetTables(ddl: Ddl) {
     adjustments bigint not null,
     "disposedCost" bigint not null,
     "disposedDepreciation" bigint not null,
-    primary key ("orgId", day))`;
+    primary key ("orgId", "dayOfMonth", day))`;
   await ddl(`${ledger} without rowid`, 'sqlite');
   await ddl(`${ledger} with (fillfactor = 60)`, 'postgres');
 }

@@ -1,5 +1,5 @@
-import { sql } from 'kysely';
-import { pacer } from '../register/memory/slices';
+import { type SelectQueryBuilder, sql } from 'kysely';
+import { pacer } from '../pacer';
 
 export const BATCH = 1_000;
 
@@ -14,6 +14,19 @@ export async function* inBatches<T>(fetch: (last: T | undefined) => Promise<T[]>
     await pause();
   }
 }
+
+/** All of a query's rows, in the order in which they were last written. */
+export const bySeq = <DB, Table extends keyof DB, Row extends { seq: number }>(
+  query: SelectQueryBuilder<DB, Table, Row>,
+) =>
+  inBatches<Row>(
+    (last) =>
+      query
+        .where(sql<boolean>`seq > ${last?.seq ?? -1}`)
+        .orderBy(sql`seq`)
+        .limit(BATCH)
+        .execute() as Promise<Row[]>,
+  );
 
 export async function* mapBatches<T, U>(
   batches: AsyncIterable<T[]>,
