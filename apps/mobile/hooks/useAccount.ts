@@ -63,7 +63,14 @@ function askToSignOut(unsent: number) {
   });
 }
 
+async function signOutIfAgreed(): Promise<void> {
+  const unsent = unsentOnDevice();
+  if (!(await askToSignOut(unsent))) return;
+  // Another tab may have queued changes while the question was open.
+  await (unsentOnDevice() > unsent ? signOutIfAgreed() : signOut());
+}
+
 export function useSignOut() {
   const { busy, run } = useAction();
-  return { busy, signOut: () => run(async () => (await askToSignOut(unsentOnDevice())) && signOut()) };
+  return { busy, signOut: () => run(signOutIfAgreed) };
 }

@@ -4,7 +4,7 @@ import { useOrganization } from '@/context/organization';
 import { usePagedRead } from './usePagedRead';
 import { useRead } from './useRead';
 
-const HISTORY_PAGE = 5;
+const HISTORY_PAGE = 3;
 
 export const useOpenTasks = () => usePagedRead(listTasks, {});
 

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { isAwaitingServer } from '@/lib/sync/submit';
 import { confirmDiscard } from './confirm';
 import { IconButton } from './IconButton';
 import { SheetFrame } from './SheetFrame';
@@ -23,6 +24,8 @@ export interface SheetProps {
 /** A short task over the current screen. Its children stand 16 points apart, and scroll. */
 export function Sheet({ visible = true, onClose, title, subtitle, dirty, header, ...frame }: SheetProps) {
   const close = async () => {
+    // A refusal may still come, and needs this sheet to show it.
+    if (dirty && isAwaitingServer()) return;
     if (!dirty || (await confirmDiscard())) onClose();
   };
   return (

@@ -25,7 +25,7 @@ export function dueText({ dueDate, threshold, usageUnit }: Task, today: Day): st
   return ['Due today', 'Due tomorrow'][days] ?? `Due in ${days} days`;
 }
 
-/** How a plan repeats; null for a service order's task. */
+/** How a plan repeats; null for a task that has no plan. */
 export function repeatText({ intervalDays, intervalUsage, usageUnit }: Task): string | null {
   if (intervalDays !== null) return `Every ${counted(intervalDays, 'day')}`;
   return intervalUsage && `Every ${formatReading(intervalUsage, usageUnit)}`;

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Text } from '@/components/kit/Text';
 import { AppName, Logo } from '@/components/navigation/Logo';
+import { KeyboardAwareScrollView } from '@/lib/keyboard';
 
 /** The frame of each step of signing in. */
 export function AuthPage({

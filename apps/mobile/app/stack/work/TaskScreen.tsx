@@ -28,7 +28,7 @@ import { useTask } from '@/hooks/useTasks';
 import { newId } from '@/lib/ids';
 import { submit } from '@/lib/sync/submit';
 
-const KIND_LABELS = { maintenance: 'Planned maintenance', service: 'Service order' };
+const KIND_LABELS = { maintenance: 'Maintenance', service: 'Service order' };
 
 export function TaskScreen({ route, navigation }: ScreenProps<'Task'>) {
   const { data: task, error, refetch } = useTask(route.params.id);

@@ -2,7 +2,8 @@ import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { type ReactNode, useEffect } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { Platform } from 'react-native';
-import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+import { KeyboardAwareScrollView } from '@/lib/keyboard';
+import { isAwaitingServer } from '@/lib/sync/submit';
 import { Button } from '../Button';
 import { confirmDiscard } from '../confirm';
 import { PageFrame, type PageProps, PageTitle, useContentStyle } from '../page';
@@ -24,6 +25,8 @@ export function FormScreen<Values extends FieldValues, Output>(props: FormScreen
   const { submit, saving, isDirty, isSubmitting } = useSubmit({ form, onSubmit });
 
   usePreventRemove(isDirty, async ({ data }) => {
+    // A refusal may still come, and needs this form to show it.
+    if (isAwaitingServer()) return;
     if (saving.current || (await confirmDiscard())) navigation.dispatch(data.action);
   });
   useEffect(() => {
