@@ -22,4 +22,5 @@ textarea:focus-visible,
 
 select {
   appearance: none;
+  text-overflow: ellipsis;
 }

@@ -55,9 +55,12 @@ export function EventRow({ event, showSubject = false, threaded, onOpen }: Event
   const heading = (
     <>
       <Text variant="strong">{sentence}</Text>
-      <Text variant="caption">
-        {formatInstant(event.at)} · {event.actorEmail}
-      </Text>
+      <View className="flex-row flex-wrap gap-x-2">
+        <Text variant="caption">{formatInstant(event.at)}</Text>
+        <Text variant="caption" className="min-w-0 shrink">
+          {event.actorEmail}
+        </Text>
+      </View>
     </>
   );
 

@@ -9,7 +9,7 @@ import { IconButton } from '@/components/kit/IconButton';
 import { Text } from '@/components/kit/Text';
 import { toastError } from '@/components/kit/toast';
 import type { Tone } from '@/components/kit/tones';
-import { useWide } from '@/components/kit/useWide';
+import { useCramped, useWide } from '@/components/kit/useWide';
 import { PendingMark } from '@/components/sync/PendingMark';
 import { markLine } from '@/hooks/useAudits';
 import { ResultCheckbox } from './ResultCheckbox';
@@ -29,6 +29,7 @@ interface LineCardProps {
 export const LineCard = memo(function LineCard({ line, onEdit }: LineCardProps) {
   const { tag, result, assetStatus, condition } = line;
   const wide = useWide();
+  const cramped = useCramped();
   const expected = result !== 'unexpected' && result !== 'not_counted';
   const status = assetStatus && assetStatus !== 'active' ? STATUS_LABELS[assetStatus] : null;
   const set = (wanted: 'found' | 'missing') => (checked: boolean) =>
@@ -59,7 +60,7 @@ export const LineCard = memo(function LineCard({ line, onEdit }: LineCardProps) 
         ) : null}
       </View>
       {onEdit && (
-        <View className={cn('flex-row flex-wrap gap-2', wide && 'w-[320px]')}>
+        <View className={cn('flex-row gap-2', cramped && 'flex-wrap', wide && 'w-[320px]')}>
           <ResultCheckbox
             label={expected ? 'Found' : 'Seen here'}
             tag={tag}
@@ -79,7 +80,7 @@ export const LineCard = memo(function LineCard({ line, onEdit }: LineCardProps) 
           <IconButton
             icon="create-outline"
             label={`Condition and note: ${tag}`}
-            className="bg-ground"
+            className={cn('bg-ground', cramped && 'w-full')}
             onPress={() => onEdit(line)}
           />
         </View>

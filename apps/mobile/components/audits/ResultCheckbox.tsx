@@ -21,7 +21,7 @@ export function ResultCheckbox({ label, tag, tone, checked, onChange }: ResultCh
       aria-label={`${label}: ${tag}`}
       onPress={() => onChange(!checked)}
       className={cn(
-        'min-h-11 grow flex-row items-center justify-center gap-1.5 rounded-full border px-3',
+        'min-h-11 grow flex-row items-center justify-center gap-1.5 rounded-full border px-2',
         checked ? `border-transparent ${TONES[tone].tint}` : 'border-line bg-ground',
       )}
     >

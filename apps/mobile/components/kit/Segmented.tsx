@@ -4,6 +4,7 @@ import { Icon, type IconName } from './Icon';
 import type { Option } from './options';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+import { useCramped } from './useWide';
 
 interface SegmentedProps<Value> {
   /** The accessible name of the group. */
@@ -17,11 +18,12 @@ interface SegmentedProps<Value> {
 
 export function Segmented<Value extends string | number>(props: SegmentedProps<Value>) {
   const { label, options, value, onChange, disabled, className } = props;
+  const cramped = useCramped();
   return (
     <View
       role="radiogroup"
       aria-label={label}
-      className={cn('flex-row flex-wrap rounded-2xl bg-raised', className)}
+      className={cn('flex-row rounded-2xl bg-raised', cramped && 'flex-wrap', className)}
     >
       {options.map((option) => {
         const chosen = option.value === value;

@@ -27,7 +27,7 @@ export function StatCard({ label, value, caption, icon, tone, onPress }: StatCar
         className="flex-row items-start gap-1.5"
         onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && setWidth(layout.width)}
       >
-        <Text variant="label" className="flex-1">
+        <Text variant="label" className="min-w-0 flex-1">
           {label}
         </Text>
         {icon && <Icon name={icon} size={16} color={tone ? TONES[tone].color : 'brand'} />}

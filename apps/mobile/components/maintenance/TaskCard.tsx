@@ -18,10 +18,11 @@ export const TaskCard = memo(function TaskCard({ task }: { task: Task }) {
   const { nameOf } = useReferences();
   const wide = useWide();
   const cramped = useCramped();
-  const people = joined(
-    nameOf('provider', task.providerId),
-    can('allTasks') && (task.assigneeId ? nameOf('member', task.assigneeId) : 'Unassigned'),
-  );
+  const assignee = can('allTasks') && (task.assigneeId ? nameOf('member', task.assigneeId) : 'Unassigned');
+  const details = [
+    joined(task.assetTag, task.assetName),
+    joined(nameOf('provider', task.providerId), assignee),
+  ];
   return (
     <Card testID="task" className="gap-3" onPress={() => navigation.navigate('Task', { id: task.id })}>
       <View className="flex-row items-center gap-3">
@@ -32,17 +33,14 @@ export const TaskCard = memo(function TaskCard({ task }: { task: Task }) {
           <Text variant="strong" numberOfLines={2}>
             {task.title}
           </Text>
-          <Text variant="caption" numberOfLines={2}>
-            {joined(task.assetTag, task.assetName)}
-          </Text>
-          {people ? (
-            <Text variant="caption" numberOfLines={2}>
-              {people}
+          {details.filter(Boolean).map((line, index) => (
+            <Text key={index} variant="caption" numberOfLines={2}>
+              {line}
             </Text>
-          ) : null}
+          ))}
         </View>
         {wide && <TaskBadges task={task} />}
-        <Icon name="chevron-forward" size={18} color="quiet" />
+        {wide && <Icon name="chevron-forward" size={18} color="quiet" />}
       </View>
       {!wide && <TaskBadges task={task} />}
     </Card>

@@ -48,7 +48,7 @@ export function SelectInput<Value extends string | number>(props: SelectInputPro
           minWidth: 0,
           height: 50,
           paddingLeft: 16,
-          paddingRight: 40,
+          paddingRight: 32,
           borderRadius: 15,
           backgroundColor: colors.field,
         },
@@ -88,7 +88,7 @@ export function SelectInput<Value extends string | number>(props: SelectInputPro
     <View className={cn(boxClasses({ invalid }), 'px-0', disabled && 'opacity-50')}>
       {picker}
       {Platform.OS === 'web' && (
-        <View className="absolute right-4" style={{ pointerEvents: 'none' }}>
+        <View className="absolute right-3.5" style={{ pointerEvents: 'none' }}>
           <Icon name="chevron-down" size={18} color="quiet" />
         </View>
       )}
