@@ -8,8 +8,9 @@ import manifest from '../../../../package.json' with { type: 'json' };
 import { newId } from '../ids';
 import { ROUTES } from '../routes';
 import type { Services } from '../services';
-import { sendError, validatorCompiler } from './errors';
+import { sendError } from './errors';
 import { protect } from './protection';
+import { validatorCompiler } from './validation';
 import { serveWebApp } from './web-app';
 
 export async function buildApp(services: Services, webDir: string): Promise<FastifyInstance> {
@@ -32,6 +33,11 @@ export async function buildApp(services: Services, webDir: string): Promise<Fast
   app.setNotFoundHandler((request, reply) =>
     sendError(new Refusal('not_found', 'There is no such route. /openapi.json lists them.'), request, reply),
   );
+
+  // Clients often name JSON on every call, also on one with no body, which Fastify would refuse.
+  app.addHook('onRequest', async ({ headers }) => {
+    if (!Number(headers['content-length']) && !headers['transfer-encoding']) delete headers['content-type'];
+  });
 
   // The route's pattern is logged, never its URL, headers or body, which hold tokens and users' text.
   app.addHook('onResponse', async ({ log, method, routeOptions }, { statusCode, elapsedTime }) => {

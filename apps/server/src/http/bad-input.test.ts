@@ -102,6 +102,14 @@ describeServer('bad input', (server) => {
     expect((await verifyData(server.db)).faults).toEqual([]);
   });
 
+  test('null for an optional field, and a JSON type with no body, mean nothing', async () => {
+    const { admin, addAsset } = await server.company();
+    const asset = await addAsset({ notes: null, salvageValue: null });
+    expect(asset).toMatchObject({ notes: '', salvageValue: '0.00' });
+    const json = { 'content-type': 'application/json' };
+    expect((await admin.send('DELETE', `/assets/${asset.id}?version=1`, undefined, json)).status).toBe(204);
+  });
+
   test('what is not JSON, or past a limit, is refused by name', async () => {
     const { admin } = await server.company();
     const post = async (type: string, body: string) => {

@@ -22,6 +22,19 @@ describeServer(
       ]);
     });
 
+    test('a dead mail server gives a clear error, and codes flow again once it is back', async () => {
+      const email = `dead-${engine}@example.com`;
+      const ask = () => server.client().attempt(requestCode, { body: { email } });
+      await mailbox.close();
+      expect(await ask()).toMatchObject({
+        status: 503,
+        body: { message: expect.stringContaining('mail server') },
+      });
+      await mailbox.start();
+      expect((await ask()).status).toBe(204);
+      expect(mailbox.codeFor(email)).toMatch(/^\d{6}$/);
+    });
+
     test('refused mail loses no invitation and uses up no codes', async () => {
       const { admin, org } = await server.company();
       const email = `later-${engine}@example.com`;

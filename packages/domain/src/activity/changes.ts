@@ -2,7 +2,7 @@ import { CONDITION_LABELS, STATUS_LABELS } from '../assets/asset';
 import { RESULT_LABELS } from '../audits/records';
 import { formatDay, isDay } from '../day';
 import { METHOD_LABELS } from '../disposals/disposal';
-import { formatMoney, groupDigits } from '../money';
+import { amountFault, canonical, formatMoney, groupDigits } from '../money';
 import { monthName } from '../people/months';
 import { ROLE_LABELS } from '../roles';
 import { counted } from '../text';
@@ -17,7 +17,9 @@ export interface Change {
 
 type Format = (value: string, context: { currency: string; values: EventValues }) => string;
 
-const money: Format = (amount, { currency }) => formatMoney(amount, currency);
+// An unsent change holds an amount as it was typed, which may not be a valid one.
+const money: Format = (amount, { currency }) =>
+  formatMoney(amountFault(amount, currency) ? amount : canonical(amount, currency), currency);
 const day: Format = (value) => (isDay(value) ? formatDay(value) : value);
 const count: Format = (value) => groupDigits(value);
 const months: Format = (value) => counted(Number(value), 'month');

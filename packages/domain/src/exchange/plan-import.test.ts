@@ -36,6 +36,14 @@ function plan(rows: object[], register = {}) {
 }
 
 describe('an import plan', () => {
+  it('takes a blank value for a missing one', () => {
+    const { accepted, errors } = plan([{ salvageValue: '', condition: null, category: '' }, { cost: '' }]);
+    expect(accepted).toMatchObject([
+      { row: { salvageValue: '0.00', condition: 'good', category: 'Unassigned' } },
+    ]);
+    expect(errors).toEqual([{ row: 2, field: 'cost', message: 'Cost is required.' }]);
+  });
+
   it('lets the first valid row of a tag win, and skips tags in the register', () => {
     const { accepted, errors } = plan([
       { tag: 'É', salvageValue: '901' },

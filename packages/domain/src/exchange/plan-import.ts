@@ -2,7 +2,7 @@ import type { NewAsset } from '../assets/inputs';
 import { newAssetProblems } from '../assets/rules';
 import type { Books } from '../books';
 import { LIMITS } from '../limits';
-import { Sum, toDecimal, toMinor } from '../money';
+import { canonical, Sum, toDecimal, toMinor } from '../money';
 import { type Problem, problemIf } from '../refusal';
 import { identityKey } from '../text';
 import { ImportLists, type Lists, NO_LISTS } from './import-lists';
@@ -34,8 +34,17 @@ const fieldOf = (draft: unknown, name: string): unknown =>
 export const tagsIn = (drafts: readonly unknown[]): string[] =>
   drafts.flatMap((draft) => importRow.shape.tag.safeParse(fieldOf(draft, 'tag')).data ?? []);
 
+const isBlank = (value: unknown) => value === '' || value === null;
+
+/** As in a file, a blank value counts as a missing one. */
+const withoutBlanks = (draft: unknown) =>
+  typeof draft === 'object' && draft !== null && Object.values(draft).some(isBlank)
+    ? Object.fromEntries(Object.entries(draft).filter(([, value]) => !isBlank(value)))
+    : draft;
+
 function parse(draft: unknown, position: number): ImportRow | RowError {
-  const { data, error } = importRow.safeParse(draft);
+  const first = importRow.safeParse(draft);
+  const { data, error } = first.success ? first : importRow.safeParse(withoutBlanks(draft));
   if (data) return Object.assign(data, { row: data.row ?? position });
   const problems = error.issues.map((issue) =>
     issue.code === 'unrecognized_keys'
@@ -64,7 +73,6 @@ export function planImport(drafts: readonly unknown[], register: Register): Impo
   const errors: RowError[] = [];
   const rowOfTag = new Map<string, number>();
   const totalCost = new Sum();
-  const canonical = (amount: string) => toDecimal(toMinor(amount, books.currency), books.currency);
   const lifeOf = ({ usefulLifeMonths, category }: ImportRow) =>
     usefulLifeMonths ??
     (register.lists === null && category !== UNASSIGNED ? LIMITS.lifeMonths : lists.defaultLifeOf(category));
@@ -92,9 +100,9 @@ export function planImport(drafts: readonly unknown[], register: Register): Impo
     }
     rowOfTag.set(key, row);
     totalCost.add(toMinor(fields.cost, books.currency));
-    parsed.cost = canonical(fields.cost);
-    parsed.salvageValue = canonical(fields.salvageValue);
-    parsed.openingBookValue &&= canonical(parsed.openingBookValue);
+    parsed.cost = canonical(fields.cost, books.currency);
+    parsed.salvageValue = canonical(fields.salvageValue, books.currency);
+    parsed.openingBookValue &&= canonical(parsed.openingBookValue, books.currency);
     accepted.push({ row: parsed, asset: Object.assign(terms, lists.idsOf(parsed, terms.usefulLifeMonths)) });
   }
   const { added, addedPaths } = lists;
