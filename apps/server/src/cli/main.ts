@@ -52,9 +52,16 @@ program
     (await import('./check-import')).checkImport(file, options),
   );
 
+function reasonOf(error: unknown): string {
+  const message = error instanceof Error ? error.message : String(error);
+  return /Could not locate the bindings file|NODE_MODULE_VERSION/.test(message)
+    ? 'The database driver is not built for this version of Node. Install the package again, with its install scripts allowed.'
+    : message.replace(/\s*\n\s*/g, ' ');
+}
+
 try {
   await program.parseAsync();
 } catch (error) {
-  console.error(`fixed-assets: ${error instanceof Error ? error.message.replace(/\s*\n\s*/g, ' ') : error}`);
+  console.error(`fixed-assets: ${reasonOf(error)}`);
   process.exitCode = 1;
 }
