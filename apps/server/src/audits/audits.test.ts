@@ -39,8 +39,12 @@ describeServer('audits', (server) => {
     const audit = await open();
     for (const tag of ['A-0001', 'a-0001', 'A-0001', 'A-0001', 'A-0002', 'X-9'])
       await mark(audit, { tag, result: 'found' });
+    const renaming = { params: audit, body: { name: 'Room count' } };
+    await company.auditor.call(api.renameAudit, renaming);
     expect(await close(audit)).toMatchObject({
+      name: 'Room count',
       status: 'closed',
+      reportFileId: audit.id,
       counts: { found: 2, missing: 1, unexpected: 1, unchecked: 0 },
       foundRate: 2 / 3,
     });
@@ -50,6 +54,7 @@ describeServer('audits', (server) => {
       'A-0003 missing',
       'X-9 unexpected',
     ]);
+    expect((await company.auditor.attempt(api.renameAudit, renaming)).status).toBe(409);
   });
 
   test('expects the active assets of a location and those inside it, and lists pending ones apart', async () => {

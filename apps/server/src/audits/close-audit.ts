@@ -50,6 +50,7 @@ export async function closeAudit(write: Write, id: string): Promise<Audit> {
     ...open,
     status: 'closed',
     closedAt: write.at,
+    reportFileId: id,
     counts,
     foundRate: foundRateOf(counts),
   };

@@ -15,6 +15,8 @@ export function toAudit(row: Tables['audits']): Audit {
     locations: JSON.parse(row.locations) as string[],
     counts: { unchecked, found, missing, unexpected, not_counted: notCounted },
     foundRate: foundRateOf(row),
+    // The report is made from the audit's frozen lines, so there is no file apart from the audit.
+    ...(closedOn !== null && { reportFileId: row.id }),
   };
 }
 
@@ -24,7 +26,10 @@ export const toAuditLine = ({ orgId, seq, sortKey, search, ...line }: Tables['au
 export const loadAudit = async (scope: Pick<Scope, 'db' | 'org'>, id: string, field?: string) =>
   toAudit(await findOwned(scope, 'audits', id, field));
 
-export function auditRow(write: Write, { counts, foundRate, ...audit }: Audit): Tables['audits'] {
+export function auditRow(
+  write: Write,
+  { counts, foundRate, reportFileId, ...audit }: Audit,
+): Tables['audits'] {
   const { not_counted: notCounted, ...counted } = counts;
   return {
     ...audit,

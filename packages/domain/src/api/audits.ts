@@ -42,6 +42,15 @@ export const getAudit = endpoint({
   reply: auditRecord,
 });
 
+export const renameAudit = endpoint({
+  method: 'PATCH',
+  path: '/audits/:id',
+  summary: 'Rename an open audit',
+  access: 'runAudits',
+  body: newAudit.pick({ name: true }),
+  reply: auditRecord,
+});
+
 export const listAuditLines = endpoint({
   method: 'GET',
   path: '/audits/:id/lines',

@@ -27,6 +27,7 @@ export const auditRecord = z.object({
   status: z.enum(['open', 'closed']),
   startedAt: z.string(),
   closedAt: z.string().nullable(),
+  reportFileId: z.string().optional().describe('Once closed: the `auditId` that `/reports/audit.csv` takes.'),
   counts: z.record(z.enum(LISTED_RESULTS), z.number()).describe('Lines by result.'),
   foundRate: z.number().nullable().describe('found / (found + missing), from 0 to 1; null with neither.'),
 });
