@@ -47,7 +47,7 @@ export async function disposalsReport(request: RecordsRequest): Promise<Report<L
       text('Notes', (line) => line.notes, { role: 'csv' }),
     ],
     headline: (totals) => [
-      totalFigure(totals, gainLoss),
+      totalFigure(totals, gainLoss, totals.sumOf(gainLoss) < 0n ? 'Net loss' : 'Net gain'),
       totalFigure(totals, proceeds),
       totalFigure(totals, bookValue, 'Book value disposed of'),
       countFigure('Disposals', totals.rowCount),

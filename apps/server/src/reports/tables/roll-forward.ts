@@ -4,7 +4,7 @@ import {
   BALANCE_LABELS,
   type BalanceAmount,
 } from '@fam/domain/reports/balances';
-import { columnsFor, type Report, totalFigure } from '@fam/domain/reports/report';
+import { columnsFor, type Report } from '@fam/domain/reports/report';
 import { balancesByCategory } from '../scanned-balances';
 import type { RegisterRequest } from './request';
 
@@ -26,8 +26,6 @@ export async function rollForwardLines({ register, names, scope, period }: Regis
 const sectionOf = (position: number) =>
   position < 4 ? 'Cost' : position < 9 ? 'Depreciation' : 'Book value';
 
-const HEADLINE: BalanceAmount[] = ['closingBookValue', 'openingBookValue', 'additions', 'charge'];
-
 export async function rollForwardReport(request: RegisterRequest): Promise<Report<Line>> {
   const { text, money } = columnsFor<Line>();
   const amounts = BALANCE_AMOUNTS.map((amount, position) =>
@@ -39,7 +37,17 @@ export async function rollForwardReport(request: RegisterRequest): Promise<Repor
   return {
     batches: [await rollForwardLines(request)],
     columns: [text('Category', (line) => line.category, { role: 'title' }), ...amounts],
-    headline: (totals) =>
-      HEADLINE.map((name) => totalFigure(totals, amounts[BALANCE_AMOUNTS.indexOf(name)]!)),
+    // The opening and the movements after it add up to the closing, so a reader can check it at a glance.
+    headline: (totals) => {
+      const sum = (name: BalanceAmount) => totals.sumOf(amounts[BALANCE_AMOUNTS.indexOf(name)]!);
+      return Object.entries({
+        [BALANCE_LABELS.closingBookValue]: sum('closingBookValue'),
+        [BALANCE_LABELS.openingBookValue]: sum('openingBookValue'),
+        Additions: sum('additions'),
+        Charge: -sum('charge'),
+        ...(sum('adjustments') !== 0n && { Adjustments: -sum('adjustments') }),
+        Disposals: sum('disposedDepreciation') - sum('disposedCost'),
+      }).map(([label, value]) => ({ label, type: 'money', value }));
+    },
   };
 }
