@@ -165,7 +165,13 @@ describeServer('audits', (server) => {
     await rename(await company.readAsset(assets[0].id), { tag: 'NEW', name: 'Other' });
     expect(await company.viewer.call(REPORT_ENDPOINTS.audit.csv, { query })).toBe(csv);
     expect(await company.viewer.call(REPORT_ENDPOINTS.audit.table, { query })).toMatchObject({
-      headline: [{ label: 'Found-rate', value: 1 / 3 }, { value: 1 }, { value: 2 }, { value: 0 }],
+      headline: [
+        { label: 'Found-rate', value: 1 / 3 },
+        { value: 1 },
+        { value: 2 },
+        { value: 0 },
+        { value: 0 },
+      ],
       subtotals: [
         { label: 'Missing', rowCount: 2 },
         { label: 'Found', rowCount: 1 },

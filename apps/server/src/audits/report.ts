@@ -56,6 +56,7 @@ export async function auditReport(scope: Scope, auditId: string | undefined): Pr
       countFigure('Found', counts.found),
       countFigure('Missing', counts.missing),
       countFigure('Unexpected', counts.unexpected),
+      countFigure('Not counted', counts.not_counted),
     ],
     facts: [
       { label: 'Locations', type: 'text', value: audit.locations.join(', ') },
@@ -64,7 +65,6 @@ export async function auditReport(scope: Scope, auditId: string | undefined): Pr
         ? { label: 'Closed', type: 'date', value: dayOf(audit.closedAt) }
         : { label: 'Status', type: 'text', value: 'Still open, so these figures can change' },
       countFigure('Expected', expectedCount(counts)),
-      countFigure('Not counted', counts.not_counted),
     ],
   };
 }

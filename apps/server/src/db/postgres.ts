@@ -68,6 +68,8 @@ export async function hasOtherServers(db: Db): Promise<boolean> {
 /** Runs `work` unless another process is at work under the same name. */
 export const unlessBusy = (db: Db, name: string, work: () => Promise<void>) =>
   db.transaction().execute(async (holder) => {
-    const { rows } = await sql<{ free: boolean }>`select pg_try_advisory_xact_lock(hashtext(${name})) as free`.execute(holder);
+    const { rows } = await sql<{
+      free: boolean;
+    }>`select pg_try_advisory_xact_lock(hashtext(${name})) as free`.execute(holder);
     if (rows[0]?.free) await work();
   });

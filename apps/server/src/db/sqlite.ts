@@ -13,6 +13,8 @@ const Sqlite = createRequire(import.meta.url)('better-sqlite3-multiple-ciphers')
 export type SqliteConnection = BetterSqlite.Database;
 
 const PAGE_CACHE_KIB = 64 * 1024;
+const CHECKPOINT_MS = 2_000;
+const MOST_LOG_PAGES = 50_000;
 
 /** Opens an encrypted file. A wrong key or a damaged file throws here. */
 export function connectSqlite(file: string, key: Buffer, options?: BetterSqlite.Options): SqliteConnection {
@@ -48,11 +50,25 @@ function databaseOver(connection: SqliteConnection, connectReader: () => SqliteC
   };
 }
 
+/** Moves the log into the file between requests, so that no large write waits for that before it answers. */
+function keepCheckpointing(connection: SqliteConnection): void {
+  connection.pragma(`wal_autocheckpoint = ${MOST_LOG_PAGES}`);
+  const timer = setInterval(() => {
+    if (!connection.open) return clearInterval(timer);
+    try {
+      if (!connection.inTransaction) connection.pragma('wal_checkpoint(passive)');
+    } catch {
+      // On a full disk the log keeps the pages, and the next write reports the cause.
+    }
+  }, CHECKPOINT_MS).unref();
+}
+
 export function openSqlite(file: string, key: Buffer): Database {
   const connection = connectSqlite(file, key);
   connection.pragma('journal_mode = wal');
   connection.pragma(`journal_size_limit = ${64 * 1024 * 1024}`);
   connection.pragma(`cache_size = -${PAGE_CACHE_KIB}`);
+  keepCheckpointing(connection);
   return databaseOver(connection, () => connectSqlite(file, key, { readonly: true }));
 }
 

@@ -74,7 +74,7 @@ export async function importAssets(write: Write, rows: unknown[]) {
     write.record({
       type: 'import.completed',
       subject: 'Import',
-      after: { created: accepted.length, skipped: errors.length, totalCost },
+      after: { created: accepted.length, ...(errors.length > 0 && { skipped: errors.length }), totalCost },
     });
   return { created: accepted.length, totalCost, errors };
 }

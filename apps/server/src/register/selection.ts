@@ -11,7 +11,6 @@ import { inSlices } from './memory/slices';
 import type { RegisterView } from './memory/register-index';
 import {
   type AllowedPlaces,
-  keepContaining,
   keepEqual,
   keepEqualText,
   keepHeld,
@@ -63,9 +62,9 @@ function sievesOf(
     const band = AGE_BANDS.indexOf(age);
     sieves.push(keepIf((row) => ageBandAt(monthsElapsed(purchased[row]!, day)) === band));
   }
-  if (tag !== undefined) sieves.push(...keepEqualText(rows.tagKeys, identityKey(tag)));
+  if (tag !== undefined) sieves.push(keepEqualText(rows.tagKeys, identityKey(tag)));
   for (const word of searchWords(filter.q ?? '').sort((a, b) => b.length - a.length))
-    sieves.push(keepContaining(rows.searchTexts, word));
+    sieves.push(rows.searchTexts.keepContaining(word));
   if (attention) {
     const needsIt = NEEDS_ATTENTION[attention];
     sieves.push(keepIf((row) => needsIt(rows.standingOn(row, day))));

@@ -1,5 +1,6 @@
 import type { PackedDay } from '@fam/domain/day';
-import type { AssetRows } from './memory/asset-rows';
+import { isHeld } from '@fam/domain/value/book-value';
+import { type AssetRows, entryOn } from './memory/asset-rows';
 import type { TextColumn } from './memory/text-column';
 
 /** Clears the marks of the rows in a range that fail one condition. */
@@ -8,7 +9,7 @@ export type Sieve = (marks: Uint8Array, from: number, to: number) => void;
 export const keepEqual =
   (column: Uint8Array | Int32Array, value: number): Sieve =>
   (marks, from, to) => {
-    for (let row = from; row < to; row++) marks[row]! &= +(column[row] === value);
+    for (let row = from; row < to; row++) marks[row]! &= column[row] === value ? 1 : 0;
   };
 
 export const keepIf =
@@ -17,23 +18,19 @@ export const keepIf =
     for (let row = from; row < to; row++) if (marks[row] === 1 && !test(row)) marks[row] = 0;
   };
 
-export const keepContaining = (texts: TextColumn, word: string): Sieve => {
-  const bytes = Buffer.from(word);
-  return (marks, from, to) => texts.keepContaining(bytes, marks, from, to);
-};
-
-export function keepEqualText(texts: TextColumn, text: string): Sieve[] {
-  const length = Buffer.byteLength(text);
-  return [keepIf((row) => texts.lengthOf(row) === length), keepContaining(texts, text)];
+export function keepEqualText(texts: TextColumn, text: string): Sieve {
+  const bytes = Buffer.from(text);
+  return keepIf((row) => texts.lengthOf(row) === bytes.length && texts.contains(row, bytes));
 }
 
 // The two below are the commonest, and a loop of their own is several times faster than `keepIf`.
 
-export const keepHeld =
-  (rows: AssetRows, day: PackedDay): Sieve =>
-  (marks, from, to) => {
-    for (let row = from; row < to; row++) marks[row]! &= +rows.isHeld(row, day);
+export function keepHeld(rows: AssetRows, day: PackedDay): Sieve {
+  return (marks, from, to) => {
+    const { purchased, disposed } = rows.assets.of;
+    for (let row = from; row < to; row++) if (!isHeld(purchased[row]!, disposed[row]!, day)) marks[row] = 0;
   };
+}
 
 /** 1 for each allowed code. */
 export interface AllowedPlaces {
@@ -41,12 +38,17 @@ export interface AllowedPlaces {
   departments: Uint8Array;
 }
 
-/** 1 if a row of `places` is allowed, or else 0. */
-export const markOfPlace = ({ places }: AssetRows, allowed: AllowedPlaces, place: number) =>
-  allowed.locations[places.of.location[place]!]! & allowed.departments[places.of.department[place]!]!;
+/** 1 if a location and a department are both allowed, or else 0. */
+export const markOfPlace = (allowed: AllowedPlaces, location: number, department: number) =>
+  allowed.locations[location]! & allowed.departments[department]!;
 
-export const keepPlaced =
-  (rows: AssetRows, allowed: AllowedPlaces, day: PackedDay): Sieve =>
-  (marks, from, to) => {
-    for (let row = from; row < to; row++) marks[row]! &= markOfPlace(rows, allowed, rows.placeOn(row, day));
+export function keepPlaced(rows: AssetRows, allowed: AllowedPlaces, day: PackedDay): Sieve {
+  return (marks, from, to) => {
+    const { firstPlace } = rows.assets.of;
+    const { until, location, department } = rows.places.of;
+    for (let row = from; row < to; row++) {
+      const place = entryOn(until, firstPlace[row]!, day);
+      marks[row]! &= markOfPlace(allowed, location[place]!, department[place]!);
+    }
   };
+}

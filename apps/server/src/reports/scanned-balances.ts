@@ -7,6 +7,9 @@ import type { AssetRows } from '../register/memory/asset-rows';
 import { allowedPlaces, eachMarked, type Register, select, selectPlaced } from '../register/selection';
 import { type AllowedPlaces, markOfPlace } from '../register/sieves';
 
+const isAllowed = ({ places }: AssetRows, allowed: AllowedPlaces, place: number) =>
+  markOfPlace(allowed, places.of.location[place]!, places.of.department[place]!) === 1;
+
 /**
  * Adds one asset's flows to consecutive periods, where period `n` runs from after `ends[n]` through
  * `ends[n + 1]`. The asset counts in a period when its place on the period's last day is among `places`.
@@ -31,7 +34,7 @@ function addFlows(
     const end = ends[at + 1]!;
     if (end < purchased) continue;
     const flows = periods[at]!;
-    const inScope = !places || markOfPlace(rows, places, rows.placeOn(row, end)) === 1;
+    const inScope = !places || isAllowed(rows, places, rows.placeOn(row, end));
     if (inScope !== wasInScope && purchased <= after) {
       const sign = inScope ? 1 : -1;
       flows.carriedCount.add(sign);
@@ -80,7 +83,7 @@ export async function scannedBalances(register: Register, scope: Scope, periods:
     const place = rows.placeOn(row, ends[1]!);
     const moves = places !== null && rows.places.of.until[place]! <= ends[periods.length]!;
     if (moves) addFlows(rows, row, ends, places, flows);
-    else if (!places || markOfPlace(rows, places, place) === 1) addFlows(rows, row, ends, null, flows);
+    else if (!places || isAllowed(rows, places, place)) addFlows(rows, row, ends, null, flows);
   });
   return rolled(flows);
 }

@@ -1,42 +1,86 @@
 import { WAITING } from '@fam/domain/maintenance/due';
-import { taskMovements } from '@fam/domain/maintenance/movements';
 import { toDecimal } from '@fam/domain/money';
-import { sql } from 'kysely';
+import { counted } from '@fam/domain/text';
+import { MOVEMENT_KINDS } from '@fam/domain/value/movements';
+import { TERM_COLUMNS, termsOfRow } from '../assets/rows';
 import { bySeq } from '../db/batches';
 import type { Db, Tables } from '../db/database';
-import { isPostgres } from '../db/engine';
+import { exactSum, isPostgres } from '../db/engine';
 import { sqliteDamage } from '../db/sqlite';
-import { verifyLedger } from '../writes/verify-ledger';
+import { TaskDayChange } from '../maintenance/task-totals';
+import { LedgerChange } from '../writes/ledger';
 
 type Org = Tables['organizations'];
 
+/** Where stored daily sums are not the recomputed ones, says so. A day of zeros counts as no day. */
+function differences<Sum extends string>(
+  what: string,
+  sums: readonly Sum[],
+  ...sides: ({ day: string } & Record<Sum, string | number | bigint>)[][]
+): string[] {
+  const [expected, stored] = sides.map((rows) => new Map(rows.map((row) => [row.day, row])));
+  const wrong = [...new Set(sides.flat().map(({ day }) => day))]
+    .filter((day) =>
+      sums.some((sum) => BigInt(expected?.get(day)?.[sum] ?? 0) !== BigInt(stored?.get(day)?.[sum] ?? 0)),
+    )
+    .sort();
+  return wrong.length > 0 ? [`${what} on ${counted(wrong.length, 'day')}, from ${wrong[0]}`] : [];
+}
+
+async function verifyLedger(db: Db, org: Org): Promise<{ assets: number; faults: string[] }> {
+  const ledger = new LedgerChange();
+  let assets = 0;
+  const query = db
+    .selectFrom('assets')
+    .select(['seq', ...TERM_COLUMNS])
+    .where('orgId', '=', org.id);
+  for await (const batch of bySeq(query)) {
+    for (const row of batch) ledger.add(termsOfRow(row, org.currency));
+    assets += batch.length;
+  }
+  const stored = await db
+    .selectFrom('ledger')
+    .select(['day', ...MOVEMENT_KINDS.map((kind) => exactSum(kind).as(kind))])
+    .where('orgId', '=', org.id)
+    .groupBy('day')
+    .execute();
+
+  const faults = differences(
+    'the ledger differs from the assets',
+    MOVEMENT_KINDS,
+    ledger.rows(org.id),
+    stored,
+  );
+  if (String(ledger.additions) !== org.lifetimeCost) faults.push('the total cost differs from the assets');
+  return { assets, faults };
+}
+
 async function verifyTaskDays(db: Db, org: Org): Promise<string[]> {
-  const differences = new Map<string, { overdue: number; cost: bigint }>();
-  const add = (day: string, overdue: number, cost: bigint) => {
-    const sums = differences.get(day) ?? { overdue: 0, cost: 0n };
-    differences.set(day, { overdue: sums.overdue + overdue, cost: sums.cost + cost });
-  };
-  const tasks = db
+  const totals = new TaskDayChange(org);
+  const query = db
     .selectFrom('tasks')
     .select(['seq', 'dueDate', 'endedOn', 'cost'])
     .where('orgId', '=', org.id);
-  for await (const batch of bySeq(tasks))
-    for (const { dueDate, endedOn, cost } of batch) {
-      const task = {
+  for await (const batch of bySeq(query))
+    totals.add(
+      batch.map(({ dueDate, endedOn, cost }) => ({
         dueDate: dueDate === WAITING ? null : dueDate,
         endedOn,
         cost: toDecimal(cost ?? 0, org.currency),
-      };
-      for (const movement of taskMovements(task, org.currency))
-        add(movement.day, movement.overdue, BigInt(movement.cost));
-    }
-  const stored = db
+      })),
+    );
+  const stored = await db
     .selectFrom('taskDays')
-    .select(['day', 'overdue', sql<string>`cast(cost as text)`.as('cost')]);
-  for (const { day, overdue, cost } of await stored.where('orgId', '=', org.id).execute())
-    add(day, -overdue, -BigInt(cost));
-  const differs = [...differences.values()].some(({ overdue, cost }) => overdue !== 0 || cost !== 0n);
-  return differs ? ['the daily task totals differ from the tasks'] : [];
+    .select(['day', 'overdue', exactSum('cost').as('cost')])
+    .where('orgId', '=', org.id)
+    .groupBy(['day', 'overdue'])
+    .execute();
+  return differences(
+    'the daily task totals differ from the tasks',
+    ['overdue', 'cost'],
+    totals.rows(),
+    stored,
+  );
 }
 
 async function strayAssets(db: Db, org: Org): Promise<string[]> {

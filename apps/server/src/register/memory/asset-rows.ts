@@ -8,6 +8,7 @@ import { isHeld, NEVER, straightLine, type Terms, valuationOf } from '@fam/domai
 import { Codes } from './codes';
 import { Columns } from './columns';
 import { IdColumn } from './id-column';
+import { SearchedColumn } from './searched-column';
 import { TextColumn } from './text-column';
 
 type Placed = Pick<Asset, 'locationId' | 'departmentId'>;
@@ -31,7 +32,7 @@ export const PRESENT: PackedDay = NEVER - 1;
 export class AssetRows {
   readonly ids = new IdColumn();
   readonly tagKeys = new TextColumn();
-  readonly searchTexts = new TextColumn();
+  readonly searchTexts = new SearchedColumn();
   readonly categories = new Codes();
   readonly locations = new Codes();
   readonly departments = new Codes();
@@ -208,7 +209,8 @@ export class AssetRows {
   }
 }
 
-function entryOn(until: Int32Array, first: number, day: PackedDay): number {
+/** Of the entries from `first` on, the one in force on a day. */
+export function entryOn(until: Int32Array, first: number, day: PackedDay): number {
   let at = first;
   while (until[at]! <= day) at++;
   return at;

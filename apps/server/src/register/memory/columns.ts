@@ -2,6 +2,9 @@ type NumberArray = Uint8Array | Uint16Array | Int32Array | Float64Array;
 type Layout = Record<string, new (length: number) => NumberArray>;
 type Arrays<L extends Layout> = { [Name in keyof L]: InstanceType<L[Name]> };
 
+/** Steep, since unused capacity costs nothing, while each copy doubles the memory until it is collected. */
+const GROWTH = 8;
+
 /** A growing table of numbers, one typed array for each column, so that none of it is on the heap. */
 export class Columns<L extends Layout> {
   length = 0;
@@ -16,7 +19,7 @@ export class Columns<L extends Layout> {
   /** Adds a row of zeros and returns its number. */
   add(): number {
     if (this.length === this.capacity) {
-      this.capacity *= 2;
+      this.capacity *= GROWTH;
       const grown = this.allocate();
       for (const name in grown) grown[name].set(this.of[name]);
       this.of = grown;

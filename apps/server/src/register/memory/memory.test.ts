@@ -76,7 +76,7 @@ describe('the columns of the index', () => {
     async (text) => {
       const marks = Uint8Array.from(assets, (_, row) => Number(row % 5 !== 0));
       const { searchTexts } = filled();
-      await inSlices(COUNT, (from, to) => searchTexts.keepContaining(Buffer.from(text), marks, from, to));
+      await inSlices(COUNT, (from, to) => searchTexts.keepContaining(text)(marks, from, to));
       expect([...marks]).toEqual(
         assets.map((asset, row) => Number(row % 5 !== 0 && searchText(asset).includes(text))),
       );

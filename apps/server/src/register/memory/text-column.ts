@@ -44,19 +44,16 @@ export class TextColumn {
     return lengthA - lengthB;
   }
 
-  /** Clears the mark of each row whose text lacks `word`, in a range of rows that lies within one block. */
-  keepContaining(word: Buffer, marks: Uint8Array, from: number, to: number): void {
-    const { end } = this.offsets.of;
-    const text = this.blocks[from >> BLOCK_BITS]!.subarray(0, end[to - 1]);
-    // One search runs on through every row that lacks the word.
-    let hit = -1;
-    for (let row = from; row < to; row++) {
-      if (marks[row] === 0) continue;
-      const start = this.startOf(row);
-      if (hit < start) hit = text.indexOf(word, start);
-      if (hit < 0) hit = text.length;
-      if (hit + word.length > end[row]!) marks[row] = 0;
+  /** A loop beats `Buffer.indexOf` on short texts. */
+  contains(row: number, word: Uint8Array): boolean {
+    const block = this.blocks[row >> BLOCK_BITS]!;
+    const last = this.offsets.of.end[row]! - word.length;
+    for (let start = this.startOf(row); start <= last; start++) {
+      let same = 0;
+      while (same < word.length && block[start + same] === word[same]) same++;
+      if (same === word.length) return true;
     }
+    return false;
   }
 
   get bytes(): number {
