@@ -5,13 +5,13 @@ import { Inter_700Bold } from '@expo-google-fonts/inter/700Bold';
 import { Inter_900Black } from '@expo-google-fonts/inter/900Black';
 import Ionicons from '@expo/vector-icons/Ionicons';
 import { useFonts } from 'expo-font';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider, SafeAreaView } from 'react-native-safe-area-context';
 import { Root } from '@/app/Root';
 import { ConfirmDialog } from '@/components/kit/ConfirmDialog';
 import { ToastHost } from '@/components/kit/toast';
 import { ThemeProvider } from '@/context/theme';
+import { GestureRoot } from '@/lib/gestures';
+import { KeyboardProvider } from '@/lib/keyboard';
 
 export function App() {
   const [loaded, failed] = useFonts({
@@ -22,7 +22,7 @@ export function App() {
     ...Ionicons.font,
   });
   return (
-    <GestureHandlerRootView>
+    <GestureRoot>
       <SafeAreaProvider>
         <KeyboardProvider>
           <ThemeProvider>
@@ -34,6 +34,6 @@ export function App() {
           </ThemeProvider>
         </KeyboardProvider>
       </SafeAreaProvider>
-    </GestureHandlerRootView>
+    </GestureRoot>
   );
 }

@@ -1,4 +1,4 @@
-import { type ReactElement, type ReactNode, useCallback } from 'react';
+import { memo, type ReactElement, type ReactNode, useCallback } from 'react';
 import { FlatList, type ListRenderItemInfo, Platform, View } from 'react-native';
 import { messageOf } from '@/lib/errors';
 import { ErrorState } from './ErrorState';
@@ -23,6 +23,18 @@ interface PagedListProps<Item> extends PageProps {
   gap?: number;
 }
 
+interface RowProps<Item> extends Pick<PagedListProps<Item>, 'renderItem' | 'gap'> {
+  item: Item;
+  index: number;
+}
+
+const Row = <Item,>({ item, index, renderItem, gap }: RowProps<Item>) => (
+  <View style={{ paddingBottom: gap }}>{renderItem(item, index)}</View>
+);
+
+// In a browser the list asks for every row in its window again at each step of a scroll.
+const KeptRow = memo(Row) as typeof Row;
+
 /** A whole page that is one virtualized list, with its loading, empty and error states. */
 export function PagedList<Item>(props: PagedListProps<Item>) {
   const {
@@ -43,7 +55,7 @@ export function PagedList<Item>(props: PagedListProps<Item>) {
   const refreshControl = usePullToRefresh(onRefresh);
   const renderRow = useCallback(
     ({ item, index }: ListRenderItemInfo<Item>) => (
-      <View style={{ paddingBottom: gap }}>{renderItem(item, index)}</View>
+      <KeptRow item={item} index={index} renderItem={renderItem} gap={gap} />
     ),
     [renderItem, gap],
   );
@@ -70,8 +82,9 @@ export function PagedList<Item>(props: PagedListProps<Item>) {
         keyboardDismissMode={Platform.OS === 'web' ? 'none' : 'on-drag'}
         onEndReached={() => void onEndReached?.()}
         onEndReachedThreshold={2}
-        windowSize={7}
-        maxToRenderPerBatch={6}
+        initialNumToRender={7}
+        windowSize={5}
+        maxToRenderPerBatch={4}
         ListHeaderComponent={
           <View className="gap-3 pb-4">
             <PageTitle {...page} />

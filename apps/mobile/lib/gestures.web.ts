@@ -1,0 +1,2 @@
+// Only a phone's sheets are dragged.
+export { Fragment as GestureRoot } from 'react';
