@@ -18,7 +18,7 @@ import { useReferences } from '@/hooks/useReferences';
 import { useSettled } from '@/hooks/useSettled';
 import { AssetRow } from './AssetRow';
 import { ColumnHeads } from './ColumnHeads';
-import { useRowLayout } from './columns';
+import { hasColumns, useRowLayout } from './columns';
 import { EmptyRegister } from './EmptyRegister';
 import { FilterChips } from './FilterChips';
 import { withField } from './filters';
@@ -34,7 +34,7 @@ export function AssetList({ title, selection }: { title: string; selection?: Ass
   const labels = usePrintLabels();
   const open = useOpenAsset();
   const layout = useRowLayout();
-  const wide = layout !== 'cards';
+  const wide = hasColumns(layout);
 
   const [search, setSearch] = useState('');
   const [filter, setFilter] = useState<AssetFilter>({});

@@ -10,7 +10,7 @@ import { Text } from '@/components/kit/Text';
 import { useOrganization } from '@/context/organization';
 import type { ReferenceIndex } from '@/hooks/useReferences';
 import { ConditionBadge, StatusBadges } from '../badges';
-import { CELLS, type RowLayout } from './columns';
+import { CELLS, hasColumns, type RowLayout } from './columns';
 
 interface AssetRowProps {
   asset: Asset;
@@ -36,8 +36,9 @@ export const AssetRow = memo(function AssetRow(props: AssetRowProps) {
   const path = references.tree.lineageOf(asset.locationId).map(({ name }) => name);
   const category = references.nameOf('category', asset.categoryId);
   const card = { testID: 'asset-row', onPress: () => onPress(asset) };
+  const tall = layout === 'tallCards';
 
-  if (layout === 'cards')
+  if (!hasColumns(layout))
     return (
       <Card {...card} className="gap-1.5 py-3">
         <View className="flex-row items-start gap-2.5">
@@ -46,11 +47,12 @@ export const AssetRow = memo(function AssetRow(props: AssetRowProps) {
             <Text numberOfLines={2} className="font-bold">
               {asset.name}
             </Text>
-            <Text variant="label" numberOfLines={1}>
+            <Text variant="label" numberOfLines={tall ? undefined : 1}>
               {category ? `${asset.tag} · ${category}` : asset.tag}
             </Text>
+            {tall && value}
           </View>
-          {value}
+          {!tall && value}
         </View>
         <View className="flex-row flex-wrap items-center gap-1.5">
           {/* The end of a long path says most about where to look. */}

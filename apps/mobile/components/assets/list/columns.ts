@@ -1,12 +1,16 @@
 import { useWindowDimensions } from 'react-native';
-import { useWide } from '@/components/kit/useWide';
+import { useCramped, useWide } from '@/components/kit/useWide';
 
-/** Cards on a phone, then columns, and cost and purchase date too where there is room for them. */
-export type RowLayout = 'cards' | 'columns' | 'allColumns';
+/** By the room there is: cards with the value under the name, cards, columns, then cost and purchase date too. */
+export type RowLayout = 'tallCards' | 'cards' | 'columns' | 'allColumns';
+
+export const hasColumns = (layout: RowLayout) => layout === 'columns' || layout === 'allColumns';
 
 export function useRowLayout(): RowLayout {
   const { width } = useWindowDimensions();
-  return !useWide() ? 'cards' : width < 1240 ? 'columns' : 'allColumns';
+  const [wide, cramped] = [useWide(), useCramped()];
+  if (!wide) return cramped ? 'tallCards' : 'cards';
+  return width < 1240 ? 'columns' : 'allColumns';
 }
 
 /** The cells of the wide list, shared by its rows and their heads. */
