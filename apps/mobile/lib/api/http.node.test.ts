@@ -31,6 +31,21 @@ test.concurrent('a slow answer is waited for while the server is healthy', async
   expect((await request(credentials, getReferences, {})).reply).toEqual({ slow: true });
 });
 
+test.concurrent(
+  'a file that keeps moving is waited for, though the health check cannot get through',
+  async (context) => {
+    const credentials = await serving(context, ({ url }, response) => {
+      if (url === '/health') return response.on('close', () => setTimeout(finish, 100));
+      const trickle = setInterval(() => response.write('x'), 200);
+      response.on('close', () => clearInterval(trickle));
+      finish = () => void response.end('done');
+    });
+    let finish = () => {};
+    const { reply } = await request(credentials, downloadAttachment, { params: { id: 'x' } });
+    expect(Buffer.from(reply as Uint8Array).toString()).toMatch(/^x+done$/);
+  },
+);
+
 test.concurrent.for([200, 403, 502])(
   "a proxy's or a hotel's page with status %i counts as offline",
   async (status, context) => {

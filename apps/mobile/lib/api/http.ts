@@ -58,19 +58,27 @@ export const isReachable = (serverUrl: string): Promise<boolean> =>
     () => false,
   );
 
-/** A slow report and a dead line look alike, so a request waits only while the server answers its health check. */
-function watchForHang(serverUrl: string, onHang: () => void): () => void {
+/**
+ * A slow report and a dead line look alike, so a request waits only while the server answers its health
+ * check, or while its bytes move: a photo on a weak line leaves no room for the check.
+ */
+function watchForHang(serverUrl: string, onHang: () => void) {
   let watching = true;
+  let moved = false;
   const check = async () => {
+    moved = false;
     const reachable = await isReachable(serverUrl);
     if (!watching) return;
-    if (reachable) timer = setTimeout(check, PATIENCE_MS);
+    if (reachable || moved) timer = setTimeout(check, PATIENCE_MS);
     else onHang();
   };
   let timer = setTimeout(check, PATIENCE_MS);
-  return () => {
-    watching = false;
-    clearTimeout(timer);
+  return {
+    onProgress: () => void (moved = true),
+    stop() {
+      watching = false;
+      clearTimeout(timer);
+    },
   };
 }
 
@@ -99,7 +107,7 @@ export async function request(
   const controller = new AbortController();
   const abort = () => controller.abort();
   signal?.addEventListener('abort', abort);
-  const stopWatching = watchForHang(credentials.serverUrl, abort);
+  const watch = watchForHang(credentials.serverUrl, abort);
   const response = await http
     .request({
       method: endpoint.method,
@@ -109,12 +117,14 @@ export async function request(
       responseType: endpoint.download ? 'arraybuffer' : 'json',
       timeout: endpoint.download || endpoint.bodyLimit ? FILE_TIMEOUT_MS : TIMEOUT_MS,
       signal: controller.signal,
+      onUploadProgress: endpoint.bodyLimit ? watch.onProgress : undefined,
+      onDownloadProgress: endpoint.download ? watch.onProgress : undefined,
     })
     .catch((error: unknown) => {
       throw signal?.aborted ? error : offlineError();
     })
     .finally(() => {
-      stopWatching();
+      watch.stop();
       signal?.removeEventListener('abort', abort);
     });
 
