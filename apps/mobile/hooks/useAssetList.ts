@@ -18,5 +18,11 @@ export function useAssetList(filter: AssetFilter, sort: Sort) {
     totalled.current = today;
   }, [today]);
 
-  return { ...rows, totals: totals.data, refetch: () => Promise.all([rows.refetch(), totals.refetch()]) };
+  return {
+    ...rows,
+    totals: totals.data,
+    // Saved rows can be whole while the total comes from a part of the register.
+    savedAt: totals.savedAt === 0 ? 0 : rows.savedAt,
+    refetch: () => Promise.all([rows.refetch(), totals.refetch()]),
+  };
 }

@@ -13,12 +13,14 @@ export const queryClient = new QueryClient({
 export const readKey = (kind: 'read' | 'pages', endpoint: Endpoint, input: Input) =>
   [kind, endpointKey(endpoint), input] as const;
 
-/** A list scrolled past this many pages is patched in place rather than fetched again. */
-const PAGES_REFETCHED = 4;
+const SHORT_LIST_PAGES = 4;
 
 const isLongList = ({ queryKey, state }: Query) =>
   queryKey[0] === 'pages' &&
-  ((state.data as InfiniteData<unknown> | undefined)?.pages.length ?? 0) > PAGES_REFETCHED;
+  ((state.data as InfiniteData<unknown> | undefined)?.pages.length ?? 0) > SHORT_LIST_PAGES;
+
+/** A long list that the change feed follows is patched in place rather than fetched again, page by page. */
+const isPatched = (query: Query) => isLongList(query) && query.meta?.followed === true;
 
 export const keepFirstPage = (queryKey: readonly unknown[]) =>
   queryClient.setQueryData<InfiniteData<unknown>>(
@@ -40,9 +42,11 @@ export function refreshReads(before = Infinity): Promise<void> {
   const isBehind = (query: Query) =>
     before === Infinity || (askedAt(query) < before && query.state.fetchStatus === 'idle');
   return queryClient.invalidateQueries({
-    predicate: (query) => isRead(query) && !isLongList(query) && isBehind(query),
+    predicate: (query) => isRead(query) && !isPatched(query) && isBehind(query),
   });
 }
+
+export const refreshPatchedLists = () => queryClient.invalidateQueries({ predicate: isPatched });
 
 /** For a change of user or organization: nothing that one read may show to the next. */
 export const forgetReads = () => queryClient.clear();

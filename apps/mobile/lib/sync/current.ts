@@ -2,7 +2,7 @@ import type { Membership } from '@fam/domain/people/records';
 import { createStore } from 'zustand/vanilla';
 import { currentCredentials, senderFor } from '../api/call';
 import { isOnline } from '../api/connection';
-import { forgetReads, refreshReads } from '../api/query-client';
+import { forgetReads, refreshPatchedLists, refreshReads } from '../api/query-client';
 import { discardScratchFiles } from '../documents/scratch';
 import { messageOf } from '../errors';
 import { newId } from '../ids';
@@ -53,6 +53,7 @@ async function open(opened: Membership, userId: string): Promise<Device> {
     isOnline,
     newId,
     onStale: (before) => void refreshReads(before),
+    onLostTrack: () => void refreshPatchedLists(),
   });
   close = () => device.close();
   return device;
@@ -62,8 +63,10 @@ async function open(opened: Membership, userId: string): Promise<Device> {
 function adopt(device: Device, isWanted: () => boolean): void {
   let noted: number | undefined;
   const publish = (state: DeviceState) => {
-    if (noted !== state.unsent.length) noteUnsent(state.known.member.id, (noted = state.unsent.length));
-    if (noted > 0) protectStores();
+    // With those that a form still waits for, as the tab may be closed before they are answered.
+    const { length } = device.outbox.unsent;
+    if (noted !== length) noteUnsent(state.known.member.id, (noted = length));
+    if (state.unsent.length > 0) protectStores();
     if (isWanted()) current.setState({ ...state, device, withoutStore: null });
   };
   publish(device.state.getState());

@@ -13,7 +13,9 @@ import { planWrite, writeFor } from '../outbox/writes/registry';
 import { SavedAnswers } from '../store/answers';
 import { type CopyState, loadCopyState } from '../store/copy';
 import { type Connection, type Database, oneAtATime } from '../store/database';
+import { dropFutureTimes } from '../store/future-times';
 import { migrate } from '../store/schema';
+import { clock } from './clock';
 import { Feed, type Pulled } from './feed';
 import { inForeground } from './foreground';
 import { Known } from './known';
@@ -25,6 +27,8 @@ interface DeviceOptions {
   newId: () => string;
   /** Answers from before this moment may be out of date. */
   onStale: (before: number) => void;
+  /** So much has changed that lists which are otherwise patched in place have to be fetched again. */
+  onLostTrack: () => void;
   feedPageSize?: number;
 }
 
@@ -48,9 +52,11 @@ export class Device {
   private readonly replay: Replay;
   private readonly inTurn = oneAtATime();
   private unshown = false;
+  private lostTrack = false;
 
   static async open(connection: Connection, options: DeviceOptions): Promise<Device> {
     const database = await migrate(connection);
+    await dropFutureTimes(database, clock());
     return new Device(database, await loadItems(database), await loadCopyState(database), options);
   }
 
@@ -159,17 +165,19 @@ export class Device {
     return { outcome };
   }
 
-  private async afterPage({ reloaded, records, askedAt }: Pulled): Promise<void> {
+  private async afterPage({ reloaded, records, lostTrack, askedAt }: Pulled): Promise<void> {
     const { asOf } = this.feed.state;
     const wasWhole = this.state.getState().copiedAt > 0;
     await (reloaded ? this.outbox.forgetSent(askedAt, 0) : this.outbox.forgetSent(asOf));
     // A bulk load redraws the screens once, with its last page.
     this.unshown ||= records > 0;
-    const matters =
-      reloaded || (this.unshown && asOf === askedAt) || !this.state.getState().known.copy.references;
-    if (asOf === askedAt) this.unshown = false;
+    this.lostTrack ||= lostTrack;
+    const caughtUp = asOf === askedAt;
+    const matters = reloaded || (this.unshown && caughtUp) || !this.state.getState().known.copy.references;
     this.state.setState({ copiedAt: asOf, copyFault: null, ...(matters && { known: this.known }) });
     if (reloaded || (wasWhole && matters)) this.options.onStale(reloaded ? Infinity : askedAt);
+    if (caughtUp && this.lostTrack) this.options.onLostTrack();
+    if (caughtUp) this.unshown = this.lostTrack = false;
   }
 
   private outboxState() {

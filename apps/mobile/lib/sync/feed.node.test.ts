@@ -42,6 +42,23 @@ test('a sync after one change moves one record, and a deletion reaches the copy'
   expect((await own.read(listAssets)).items.map(({ id }) => id)).not.toContain(gone.id);
 });
 
+test('lists follow a few changes one by one, and are told to fetch again after an import', async () => {
+  const company = await server.company();
+  const own = await testDevice(server.url, company.viewer, 100);
+  await own.device.sync();
+  own.onLostTrack.mockClear();
+  const { id } = await company.addAsset();
+  await own.device.sync();
+  expect(own.device.known.changes.keysSince('asset', 0)).toEqual([id]);
+  expect(own.onLostTrack).not.toHaveBeenCalled();
+
+  const terms = { name: 'Chair', purchaseDate: '2024-01-15', cost: '90', usefulLifeMonths: 60 };
+  const rows = Array.from({ length: 450 }, (_, n) => ({ row: n + 2, tag: `C-${n}`, ...terms }));
+  await company.admin.send('POST', '/import/assets', { rows });
+  await own.device.sync();
+  expect(own.onLostTrack).toHaveBeenCalledOnce();
+});
+
 test("a replay after a lost reply does not hide another user's later change", async () => {
   const company = await server.company();
   const { id } = await company.addAsset();
@@ -53,6 +70,22 @@ test("a replay after a lost reply does not hide another user's later change", as
   await own.device.pull();
   await own.leave();
   await vi.waitFor(() => expect(own.unsent()).toEqual([]));
+  expect(await own.read(getAsset, { params: { id } })).toEqual(await company.readAsset(id));
+});
+
+test("a write made while the clock ran a day ahead does not hide another user's later change", async () => {
+  const company = await server.company();
+  const { id } = await company.addAsset();
+  const own = await testDevice(server.url, company.manager);
+  await own.device.sync();
+  await own.submit(editAsset, { params: { id }, body: { version: 1, name: 'Mine' } });
+  await own.read(getAsset, { params: { id } });
+  await own.device.answers.flush();
+  await own.device.known.database.query('update outbox set sentAt = sentAt + 86400000');
+  await own.device.known.database.query('update answers set asOf = asOf + 86400000');
+  await own.restart();
+  await company.admin.call(editAsset, { params: { id }, body: { version: 2, name: 'Later' } });
+  await own.leave();
   expect(await own.read(getAsset, { params: { id } })).toEqual(await company.readAsset(id));
 });
 

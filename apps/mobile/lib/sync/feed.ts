@@ -6,14 +6,16 @@ import type { Database } from '../store/database';
 import { clock } from './clock';
 import { whenIdle } from './foreground';
 
-/** A page with more records than this is a bulk load, which lists on screen do not follow record by record. */
-const ARRIVALS_KEPT = 200;
+/** Past this many records, lists on screen are fetched again rather than followed record by record. */
+const ARRIVALS_KEPT = 300;
 
 export interface Pulled {
   /** The copy had been whole, and was dropped: the server was restored, or the user's role changed. */
   reloaded: boolean;
   /** How many records came, the reference lists counting as one. */
   records: number;
+  /** `arrivals` has started afresh, so it no longer brings an earlier answer up to date. */
+  lostTrack: boolean;
   askedAt: number;
 }
 
@@ -78,15 +80,15 @@ export class Feed {
     this.state = await storePage(database, before, page, askedAt);
 
     const changes = changesIn(page);
-    const followed = !page.reset && before.asOf > 0 && changes.length <= ARRIVALS_KEPT;
-    if (!followed) this.arrivals = [];
-    else if (changes.length > 0)
-      this.arrivals = [...this.arrivals, ...changes.map((change) => ({ ...change, at: askedAt }))].slice(
-        -ARRIVALS_KEPT,
-      );
+    const lostTrack =
+      page.reset || before.asOf === 0 || this.arrivals.length + changes.length > ARRIVALS_KEPT;
+    this.arrivals = lostTrack
+      ? []
+      : [...this.arrivals, ...changes.map((change) => ({ ...change, at: askedAt }))];
     await onPage({
       reloaded: page.reset && before.cursor !== undefined,
       records: changes.length + page.endedTaskIds.length + (page.references ? 1 : 0),
+      lostTrack,
       askedAt,
     });
     return page.more;

@@ -108,10 +108,14 @@ async function read(
   }
 
   let waiting = true;
-  // A part of an answer would pass for the whole, as nothing on screen says that it is from the device.
-  const show = (reading: Reading | undefined) =>
-    waiting && reading?.asOf && meanwhile?.({ ...reading, saved: false });
-  const timer = meanwhile && setTimeout(() => void stored().then(show, () => undefined), MEANWHILE_MS);
+  const showStored = async () => {
+    // At a launch the server mostly answers before the store has opened, and a total is costly to work out.
+    await sources.device;
+    const reading = waiting ? await stored() : undefined;
+    // A part of an answer would pass for the whole, as nothing on screen says that it is from the device.
+    if (waiting && reading?.asOf) meanwhile?.({ ...reading, saved: false });
+  };
+  const timer = meanwhile && setTimeout(() => void showStored().catch(() => undefined), MEANWHILE_MS);
   try {
     return await fromServer(sources, endpoint, input, signal);
   } catch (error) {

@@ -5,7 +5,7 @@ import { getAccount } from '@fam/domain/api/auth';
 import type { Endpoint } from '@fam/domain/api/endpoint';
 import type { Client } from '@fam/server/testing/client';
 import { v7 } from 'uuid';
-import { onTestFinished } from 'vitest';
+import { onTestFinished, vi } from 'vitest';
 import { offlineError } from '../../api/errors';
 import { type Input, request, type Send } from '../../api/http';
 import type { OutboxItem } from '../../outbox/item';
@@ -44,6 +44,7 @@ export async function testDevice(serverUrl: string, user: Client, feedPageSize?:
     return answered;
   };
   const isOnline = () => line.online;
+  const onLostTrack = vi.fn();
   const path = join(folder, 'store.db');
   const open = () =>
     Device.open(connectFile(path), {
@@ -52,6 +53,7 @@ export async function testDevice(serverUrl: string, user: Client, feedPageSize?:
       membership: () => membership,
       newId: v7,
       onStale() {},
+      onLostTrack,
       feedPageSize,
     });
 
@@ -62,6 +64,7 @@ export async function testDevice(serverUrl: string, user: Client, feedPageSize?:
     line,
     path,
     membership,
+    onLostTrack,
     device: await open(),
     page,
     submit: (endpoint: Endpoint, input: any, replacing?: OutboxItem) =>

@@ -11,10 +11,12 @@ import type { Known } from '../known';
 import { listOverlay } from './list-overlay';
 import { localPage, recordOverlay, view } from './view';
 
-/** Undefined for the filters of reports, which need history that only the server has. */
+/** The filters of reports need history, which only the server has. */
+const needsHistory = ({ asOf, age, attention }: AssetFilter) => Boolean(asOf || age || attention);
+
 function selectionOf(filter: AssetFilter, { tree }: Known): AssetSelection | undefined {
-  const { asOf, age, attention, exactLocationId, locationId } = filter;
-  if (asOf || age || attention) return undefined;
+  if (needsHistory(filter)) return undefined;
+  const { exactLocationId, locationId } = filter;
   const within = locationId ? tree.subtreeOf(locationId) : undefined;
   const locationIds = exactLocationId
     ? [exactLocationId].filter((id) => within?.includes(id) ?? true)
@@ -44,6 +46,7 @@ export const ASSET_VIEWS = [
   }),
 
   view(listAssets, {
+    isFollowed: (query: AssetFilter) => !needsHistory(query),
     async local({ query }, known, after: Asset | undefined) {
       const selection = selectionOf(query, known);
       if (!selection) return undefined;

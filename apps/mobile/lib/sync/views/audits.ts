@@ -89,6 +89,7 @@ export const AUDIT_VIEWS = [
   }),
 
   view(listAuditLines, {
+    isFollowed: () => true,
     async local({ params, query }, known, after: AuditLine | undefined) {
       const copied = await findAudit(known.database, params.id);
       if (copied?.status === 'closed') return undefined;

@@ -18,6 +18,8 @@ export interface View<E extends Endpoint = Endpoint> {
   endpoint: E;
   /** The server's answer never changes, so it is asked once. */
   unchanging?: true;
+  /** Whether the change feed and `overlay` together keep this list right, with no need to fetch it again. */
+  isFollowed?(query: object): boolean;
   /** Answers from the copy, or gives undefined. `after` is the last item of the page before. */
   local?(asked: Asked<E>, known: Known, after: never): Promise<ReplyOf<E> | undefined>;
   /** Joins an answer's pages into one reply, with this device's changes in it. Undefined: the record is gone. */
