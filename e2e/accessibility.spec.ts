@@ -13,7 +13,7 @@ import { screenPaths } from './support/screens';
 const SHEETS: Record<string, (string | RegExp)[][]> = {
   audits: [['New audit', /^Locations: /]],
   'audits/:id': [['Scan or add'], [/^Condition and note/]],
-  members: [[/Viewer/, 'Remove member']],
+  members: [['Invite'], [/Viewer/, 'Remove member']],
   settings: [['Close the books']],
 };
 
@@ -35,7 +35,7 @@ test('every screen of the sample company passes axe, and fits 320 points', async
   async function check() {
     await expect(page.getByRole('heading').first()).toBeVisible();
     await expect(page.locator('[class*=animate-pulse]:visible')).toHaveCount(0);
-    await expect.soft(app.heading('This could not be loaded'), page.url()).toHaveCount(0, { timeout: 1 });
+    await expect.soft(app.text(/could not be loaded|^Not found$/), page.url()).toHaveCount(0, { timeout: 1 });
     await expectAccessibleAtAnyWidth(page);
   }
   // As the browser's history would, which spares each screen a start of the app.

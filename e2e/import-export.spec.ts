@@ -75,6 +75,8 @@ test('columns can be remapped, and a field can take one value for the whole file
   await app.select('Column', 'D: Paid');
   await app.answer('Apply');
   await expect(app.totalCost).toContainText('$1,000.00');
+  await app.button('Back').click();
+  await app.answer('Keep editing');
   await expect(app.firstAssets).toContainText(/FA-0010 · Van.*120 months/);
 });
 

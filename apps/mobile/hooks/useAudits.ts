@@ -9,9 +9,9 @@ import {
 } from '@fam/domain/api/audits';
 import type { AuditMark } from '@fam/domain/audits/marks';
 import type { AuditLine, ListedResult } from '@fam/domain/audits/records';
+import { identityKey } from '@fam/domain/text';
 import { call } from '@/lib/api/call';
 import { feel } from '@/lib/haptics';
-import { newId } from '@/lib/ids';
 import { sendChangesTo, submit } from '@/lib/sync/submit';
 import { usePagedRead } from './usePagedRead';
 import { useRead } from './useRead';
@@ -27,12 +27,13 @@ export const useAuditLines = (id: string, result: ListedResult | undefined, q: s
     { keepPrevious: true },
   );
 
-/** Resolves to the new audit's id. */
-export async function startAudit(fields: NewAudit): Promise<string> {
-  const id = newId();
-  await submit(openAudit, { body: { ...fields, id } });
-  return id;
+/** The line of a tag as this device sees it, unsent marks included. */
+export function useLineOf(id: string, tag: string | undefined): AuditLine | undefined {
+  const { items } = usePagedRead(listAuditLines, { params: { id }, query: { q: tag } }, { enabled: !!tag });
+  return tag ? items.find((line) => identityKey(line.tag) === identityKey(tag)) : undefined;
 }
+
+export const startAudit = (body: NewAudit & { id: string }) => submit(openAudit, { body });
 
 export type Marking = Pick<AuditMark, 'result' | 'condition' | 'note'>;
 
@@ -46,8 +47,7 @@ async function send(auditId: string, mark: AuditMark): Promise<AuditLine | null>
 export const markLine = ({ auditId, assetId, tag }: AuditLine, marking: Marking) =>
   send(auditId, { ...(assetId ? { assetId } : { tag }), ...marking });
 
-export const markTagFound = (auditId: string, tag: string) =>
-  send(auditId, { id: newId(), tag, result: 'found' });
+export const markTagFound = (auditId: string, tag: string) => send(auditId, { tag, result: 'found' });
 
 /** The audit as closing would find it: this device's marks are sent first. */
 export async function auditBeforeClosing(id: string) {

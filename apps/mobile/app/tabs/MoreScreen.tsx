@@ -50,7 +50,7 @@ function ApprovalsLink() {
       to="Approvals"
       icon="checkmark-done-outline"
       title="Approvals"
-      description="Transfers and disposals to decide"
+      description="Transfers and disposals"
       count={pending.items.length}
     />
   );
@@ -84,7 +84,7 @@ export function MoreScreen() {
       <Link to="Locations" icon="location-outline" title="Locations" />
       {admin && <Link to="Departments" icon="people-circle-outline" title="Departments" />}
       {admin && <Link to="Categories" icon="pricetags-outline" title="Categories" />}
-      {admin && <Link to="Providers" icon="hammer-outline" title="Providers" />}
+      {can('doTasks') && <Link to="Providers" icon="hammer-outline" title="Providers" />}
     </Group>
   );
 

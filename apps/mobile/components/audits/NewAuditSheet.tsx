@@ -1,6 +1,6 @@
 import { newAudit } from '@fam/domain/api/audits';
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useMemo } from 'react';
+import { useMemo, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { FormSheet } from '@/components/kit/form/FormSheet';
 import { PickerField } from '@/components/kit/form/PickerField';
@@ -8,6 +8,7 @@ import { TextField } from '@/components/kit/form/TextField';
 import { choicesOf } from '@/components/references/choices';
 import { startAudit } from '@/hooks/useAudits';
 import { useReferences } from '@/hooks/useReferences';
+import { newId } from '@/lib/ids';
 
 export function NewAuditSheet({
   onOpened,
@@ -16,6 +17,8 @@ export function NewAuditSheet({
   onOpened: (id: string) => void;
   onClose: () => void;
 }) {
+  // One id for every try, so that a lost reply cannot leave two audits.
+  const [id] = useState(newId);
   const references = useReferences();
   const form = useForm({ resolver: zodResolver(newAudit), defaultValues: { name: '', locationIds: [] } });
   // An archived location can still hold assets, and those need counting too.
@@ -26,7 +29,10 @@ export function NewAuditSheet({
       title="New audit"
       submitLabel="Open audit"
       onClose={onClose}
-      onSubmit={async (fields) => onOpened(await startAudit(fields))}
+      onSubmit={async (fields) => {
+        await startAudit({ ...fields, id });
+        onOpened(id);
+      }}
     >
       <TextField control={form.control} name="name" label="Name" required placeholder="Year-end count" />
       <PickerField

@@ -6,13 +6,15 @@ import { Notice } from '@/components/kit/Notice';
 import { Sheet } from '@/components/kit/Sheet';
 import type { Tone } from '@/components/kit/tones';
 import { Scanner } from '@/components/scanning/Scanner';
-import { markTagFound } from '@/hooks/useAudits';
+import { markTagFound, useLineOf } from '@/hooks/useAudits';
 import { messageOf } from '@/lib/errors';
 import { tally } from './AuditProgress';
 
 interface Word {
   tone: Tone;
   message: string;
+  /** The tag of a mark that waits on the device, whose outcome the device's own copy then tells. */
+  waiting?: string;
 }
 
 const PROMPT: Word = {
@@ -20,12 +22,7 @@ const PROMPT: Word = {
   message: 'Scan each tag you see. One that is not on the list is added as unexpected.',
 };
 
-function wordOn(tag: string, line: AuditLine | null): Word {
-  if (!line)
-    return {
-      tone: 'good',
-      message: `${tag} is recorded on this device, and waits to be sent.`,
-    };
+function wordOn(line: AuditLine): Word {
   if (line.result === 'found') return { tone: 'good', message: `Found ${line.tag}, ${line.name}.` };
   if (line.result === 'not_counted')
     return { tone: 'info', message: `${line.tag} was seen, but this audit does not count it.` };
@@ -36,12 +33,17 @@ function wordOn(tag: string, line: AuditLine | null): Word {
 /** Stays open from one tag to the next. */
 export function ScanSheet({ audit, onClose }: { audit: Audit; onClose: () => void }) {
   const [word, setWord] = useState(PROMPT);
+  const waitingLine = useLineOf(audit.id, word.waiting);
+  const { tone, message } = waitingLine?.seenAt ? wordOn(waitingLine) : word;
   function record(tag: string) {
     const fault = auditMark.safeParse({ tag }).error?.issues[0];
     if (fault) return setWord({ tone: 'danger', message: `That code is not an asset tag. ${fault.message}` });
     setWord({ tone: 'neutral', message: `Recording ${tag}…` });
     void markTagFound(audit.id, tag).then(
-      (line) => setWord(wordOn(tag, line)),
+      (line) =>
+        setWord(
+          line ? wordOn(line) : { tone: 'good', message: `${tag} is recorded on this device.`, waiting: tag },
+        ),
       (error: unknown) =>
         setWord({ tone: 'danger', message: `${tag} was not recorded. ${messageOf(error)}` }),
     );
@@ -51,7 +53,7 @@ export function ScanSheet({ audit, onClose }: { audit: Audit; onClose: () => voi
       title="Scan or add a tag"
       subtitle={tally(audit.counts)}
       onClose={onClose}
-      header={<Notice {...word} />}
+      header={<Notice tone={tone} message={message} />}
       footer={<Button label="Done" variant="secondary" onPress={onClose} />}
     >
       <Scanner onScan={record} />

@@ -40,10 +40,17 @@ export function SheetFrame({
           'max-h-[90%] w-full max-w-[560px] border-line bg-ground motion-safe:animate-rise',
           wide ? 'rounded-3xl border' : 'rounded-t-3xl border-t',
           tall && 'h-[680px]',
+          // A low window has no room to pin the title and the buttons, so all of it scrolls.
+          '[@media(max-height:480px)]:overflow-y-auto',
         )}
       >
         <View className="gap-4 px-5 pb-3 pt-5">{header}</View>
-        <ScrollView contentContainerClassName="gap-4 px-5 pb-5 pt-1">{children}</ScrollView>
+        <ScrollView
+          className="[@media(max-height:480px)]:shrink-0"
+          contentContainerClassName="gap-4 px-5 pb-5 pt-1"
+        >
+          {children}
+        </ScrollView>
         {footer ? <View className="gap-2 border-t border-line px-5 py-3">{footer}</View> : null}
       </View>
     </Dialog>

@@ -7,6 +7,7 @@ import { cn } from './cn';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { TopLayer } from './TopLayer';
+import { useWide } from './useWide';
 
 const MS_PER_LETTER = 70;
 
@@ -23,6 +24,7 @@ export const toastError = (error: unknown) =>
 export function ToastHost() {
   const current = useToast();
   const { bottom } = useSafeAreaInsets();
+  const wide = useWide();
 
   useEffect(() => {
     if (!current) return;
@@ -36,7 +38,7 @@ export function ToastHost() {
     <TopLayer>
       <View
         role="status"
-        className="absolute inset-x-5 items-center"
+        className={cn('absolute inset-x-5', wide ? 'items-end' : 'items-center')}
         style={{ bottom: bottom + 88, pointerEvents: 'none' }}
       >
         {current && (

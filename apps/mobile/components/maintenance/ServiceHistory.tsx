@@ -3,12 +3,12 @@ import { formatDay } from '@fam/domain/day';
 import { View } from 'react-native';
 import { SectionRows } from '@/components/assets/detail/SectionRows';
 import { Button } from '@/components/kit/Button';
+import { joined } from '@/components/kit/joined';
 import { SectionCard } from '@/components/kit/SectionCard';
 import { Text } from '@/components/kit/Text';
 import { useOrganization } from '@/context/organization';
 import { useReferences } from '@/hooks/useReferences';
 import { useServiceHistory } from '@/hooks/useTasks';
-import { joined } from './wording';
 
 /** All the maintenance and services done on an asset, latest first. */
 export function ServiceHistory({ asset }: { asset: Asset }) {

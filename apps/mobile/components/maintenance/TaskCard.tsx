@@ -5,12 +5,13 @@ import { View } from 'react-native';
 import { Card } from '@/components/kit/Card';
 import { Icon } from '@/components/kit/Icon';
 import { IconTile } from '@/components/kit/IconTile';
+import { joined } from '@/components/kit/joined';
 import { Text } from '@/components/kit/Text';
 import { useCramped, useWide } from '@/components/kit/useWide';
 import { useOrganization } from '@/context/organization';
 import { useReferences } from '@/hooks/useReferences';
 import { TaskBadges } from './TaskBadges';
-import { joined, KIND_ICONS } from './wording';
+import { KIND_ICONS } from './wording';
 
 export const TaskCard = memo(function TaskCard({ task }: { task: Task }) {
   const navigation = useNavigation();

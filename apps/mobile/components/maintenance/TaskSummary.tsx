@@ -4,6 +4,7 @@ import type { Task } from '@fam/domain/maintenance/records';
 import { useNavigation } from '@react-navigation/native';
 import { Card, Divider } from '@/components/kit/Card';
 import { FactGrid } from '@/components/kit/FactGrid';
+import { joined } from '@/components/kit/joined';
 import { ListRow } from '@/components/kit/ListRow';
 import { useOrganization } from '@/context/organization';
 import { useReferences } from '@/hooks/useReferences';
@@ -13,7 +14,7 @@ import { repeatText } from './wording';
 export function TaskSummary({ task }: { task: Task }) {
   const navigation = useNavigation();
   const { money } = useOrganization();
-  const { nameOf } = useReferences();
+  const { nameOf, providers } = useReferences();
   const { dueDate, estCost, endedOn, cost, conditionAfter, notes } = task;
   const done = task.status === 'done';
   const repeats = repeatText(task);
@@ -39,7 +40,7 @@ export function TaskSummary({ task }: { task: Task }) {
           conditionAfter && { label: 'Condition after', value: CONDITION_LABELS[conditionAfter] },
           task.providerId !== null && {
             label: 'Provider',
-            value: nameOf('provider', task.providerId),
+            value: joined(nameOf('provider', task.providerId), providers.get(task.providerId)?.contact),
             full: true,
           },
           done

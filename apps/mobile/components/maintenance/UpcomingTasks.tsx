@@ -3,6 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
 import { SectionRows } from '@/components/assets/detail/SectionRows';
 import { Icon } from '@/components/kit/Icon';
+import { joined } from '@/components/kit/joined';
 import { SectionCard } from '@/components/kit/SectionCard';
 import { Text } from '@/components/kit/Text';
 import { Touchable } from '@/components/kit/Touchable';
@@ -10,7 +11,7 @@ import { useOrganization } from '@/context/organization';
 import { useReferences } from '@/hooks/useReferences';
 import { useAssetTasks } from '@/hooks/useTasks';
 import { TaskBadges } from './TaskBadges';
-import { joined, repeatText } from './wording';
+import { repeatText } from './wording';
 
 /** An asset's plans and service orders, each by its open task. Roles without tasks get nothing. */
 export function UpcomingTasks({ asset }: { asset: Asset }) {

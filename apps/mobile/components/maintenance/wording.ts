@@ -30,6 +30,3 @@ export function repeatText({ intervalDays, intervalUsage, usageUnit }: Task): st
   if (intervalDays !== null) return `Every ${counted(intervalDays, 'day')}`;
   return intervalUsage && `Every ${formatReading(intervalUsage, usageUnit)}`;
 }
-
-/** The parts that there are, on one line. */
-export const joined = (...parts: (string | null | false)[]) => parts.filter(Boolean).join(' · ');

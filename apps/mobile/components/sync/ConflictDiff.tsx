@@ -8,6 +8,7 @@ import { cn } from '@/components/kit/cn';
 import { Icon } from '@/components/kit/Icon';
 import { Text } from '@/components/kit/Text';
 import { Touchable } from '@/components/kit/Touchable';
+import { useCramped } from '@/components/kit/useWide';
 import { useOrganization } from '@/context/organization';
 import { useAction } from '@/hooks/useAction';
 import { labelOf, useFieldText } from './useFieldText';
@@ -29,7 +30,8 @@ function Side(props: { name: string; text: string | null; chosen: boolean; onPre
       aria-checked={chosen}
       onPress={onPress}
       className={cn(
-        'min-h-14 flex-1 gap-0.5 rounded-2xl border px-3 py-2.5',
+        'min-h-14 gap-0.5 rounded-2xl border px-3 py-2.5',
+        !useCramped() && 'flex-1',
         chosen ? 'border-brand bg-good-tint' : 'border-line bg-field',
       )}
     >
@@ -49,6 +51,7 @@ function Side(props: { name: string; text: string | null; chosen: boolean; onPre
 /** An edit that met a newer copy of its asset: each field that differs, side by side, to choose between. */
 export function ConflictDiff({ theirs, mine, onReapply, onKeepTheirs }: ConflictDiffProps) {
   const { organization } = useOrganization();
+  const cramped = useCramped();
   const textOf = useFieldText();
   const { busy, run } = useAction();
   const [yielded, setYielded] = useState<Record<string, boolean>>({});
@@ -62,7 +65,7 @@ export function ConflictDiff({ theirs, mine, onReapply, onKeepTheirs }: Conflict
       {fields.map((field) => (
         <View key={field} role="radiogroup" aria-label={labelOf(field)} className="gap-1.5">
           <Text variant="strong">{labelOf(field)}</Text>
-          <View className="flex-row gap-2">
+          <View className={cn('gap-2', !cramped && 'flex-row')}>
             {[true, false].map((isTheirs) => (
               <Side
                 key={String(isTheirs)}

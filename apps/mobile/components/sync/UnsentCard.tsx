@@ -29,7 +29,7 @@ function changedMeanwhile({ effect }: OutboxItem, theirs: Asset): Fields {
   return Object.fromEntries(Object.entries(fields).filter(differs));
 }
 
-function confirmDiscard(device: Device, item: OutboxItem) {
+function askToDiscard(device: Device, item: OutboxItem) {
   const later = dependentsOf(item, device.outbox.items).length;
   return confirm({
     title: 'Discard this change?',
@@ -53,7 +53,7 @@ export function UnsentCard({ device, item, held }: { device: Device; item: Outbo
   const refused = item.state === 'refused';
   const isEdit = item.op === endpointKey(editAsset);
   const tries = !refused && attempts > 0 ? ` · ${counted(attempts, 'try', 'tries')}` : '';
-  const discard = async () => (await confirmDiscard(device, item)) && device.discard(item);
+  const discard = async () => (await askToDiscard(device, item)) && device.discard(item);
 
   return (
     <Card testID="unsent-change" className="gap-3">
@@ -88,9 +88,6 @@ export function UnsentCard({ device, item, held }: { device: Device; item: Outbo
         />
       ) : (
         <>
-          {body && (
-            <FieldLines title={theirs && 'Yours'} fields={body} showBlank={item.op.startsWith('PATCH')} />
-          )}
           {refused && isLoaded && (
             <View className="flex-row flex-wrap justify-end gap-2">
               <Button small variant="danger" label="Discard" disabled={busy} onPress={() => run(discard)} />
@@ -105,6 +102,9 @@ export function UnsentCard({ device, item, held }: { device: Device; item: Outbo
                 <Button small label="Fix" disabled={busy} onPress={() => setFixing(true)} />
               )}
             </View>
+          )}
+          {body && (
+            <FieldLines title={theirs && 'Yours'} fields={body} showBlank={item.op.startsWith('PATCH')} />
           )}
         </>
       )}

@@ -12,15 +12,15 @@ import { Field } from '@/components/kit/form/Field';
 import { FormScreen } from '@/components/kit/form/FormScreen';
 import { NumberField } from '@/components/kit/form/NumberField';
 import { TextField } from '@/components/kit/form/TextField';
+import { joined } from '@/components/kit/joined';
 import { optionsOf } from '@/components/kit/options';
 import { Segmented } from '@/components/kit/Segmented';
 import { toast } from '@/components/kit/toast';
 import { AssignmentFields } from '@/components/maintenance/AssignmentFields';
 import { editsOf } from '@/components/maintenance/edits';
-import { dueText, joined } from '@/components/maintenance/wording';
+import { dueText } from '@/components/maintenance/wording';
 import { WorkFormLoader, type WorkFormProps } from '@/components/maintenance/WorkFormLoader';
 import { useOrganization } from '@/context/organization';
-import { newId } from '@/lib/ids';
 import { submit } from '@/lib/sync/submit';
 
 const INTERVALS = optionsOf({ intervalDays: 'By days', intervalUsage: 'By usage' });
@@ -46,7 +46,7 @@ export function PlanFormScreen({ route }: ScreenProps<'PlanForm'>) {
 function PlanForm({ title, asset, task }: WorkFormProps) {
   const navigation = useNavigation();
   const { today, books } = useOrganization();
-  const [interval, setInterval] = useState<Interval>(task?.intervalUsage ? 'intervalUsage' : 'intervalDays');
+  const [interval, setRepeat] = useState<Interval>(task?.intervalUsage ? 'intervalUsage' : 'intervalDays');
   const initial = {
     title: task?.title ?? '',
     intervalDays: task?.intervalDays ?? null,
@@ -73,7 +73,7 @@ function PlanForm({ title, asset, task }: WorkFormProps) {
     if (chosen === interval) return;
     form.setValue(interval, null, { shouldDirty: true });
     form.clearErrors(interval);
-    setInterval(chosen);
+    setRepeat(chosen);
   };
 
   return (
@@ -87,13 +87,7 @@ function PlanForm({ title, asset, task }: WorkFormProps) {
           const body = editsOf(initial, nextDue ? { ...values, nextDue } : values);
           await submit(editPlan, { params: { id: task.planId }, body });
         } else {
-          const body = {
-            ...values,
-            nextDue: nextDue ?? today,
-            id: newId(),
-            taskId: newId(),
-            assetId: asset.id,
-          };
+          const body = { ...values, nextDue: nextDue ?? today, assetId: asset.id };
           await submit(createPlan, { body });
         }
         toast('Plan saved');

@@ -10,14 +10,13 @@ import { DateField } from '@/components/kit/form/DateField';
 import { FormScreen } from '@/components/kit/form/FormScreen';
 import { MoneyField } from '@/components/kit/form/MoneyField';
 import { TextField } from '@/components/kit/form/TextField';
+import { joined } from '@/components/kit/joined';
 import { toast } from '@/components/kit/toast';
 import { AssignmentFields } from '@/components/maintenance/AssignmentFields';
 import { editsOf } from '@/components/maintenance/edits';
-import { joined } from '@/components/maintenance/wording';
 import { WorkFormLoader, type WorkFormProps } from '@/components/maintenance/WorkFormLoader';
 import { ReferenceField } from '@/components/references/ReferenceField';
 import { useOrganization } from '@/context/organization';
-import { newId } from '@/lib/ids';
 import { submit } from '@/lib/sync/submit';
 
 export function ServiceOrderFormScreen({ route }: ScreenProps<'ServiceOrderForm'>) {
@@ -52,8 +51,7 @@ function OrderForm({ title, asset, task }: WorkFormProps) {
       onSubmit={async (values) => {
         if (task?.serviceOrderId)
           await submit(editOrder, { params: { id: task.serviceOrderId }, body: editsOf(initial, values) });
-        else
-          await submit(createOrder, { body: { ...values, id: newId(), taskId: newId(), assetId: asset.id } });
+        else await submit(createOrder, { body: { ...values, assetId: asset.id } });
         toast('Service order saved');
         navigation.goBack();
       }}

@@ -25,7 +25,6 @@ import { TaskSummary } from '@/components/maintenance/TaskSummary';
 import { dueText } from '@/components/maintenance/wording';
 import { useOrganization } from '@/context/organization';
 import { useTask } from '@/hooks/useTasks';
-import { newId } from '@/lib/ids';
 import { submit } from '@/lib/sync/submit';
 
 const KIND_LABELS = { maintenance: 'Maintenance', service: 'Service order' };
@@ -67,8 +66,7 @@ function TaskPage({ task, onEnded }: { task: Task; onEnded: () => void }) {
       form={form}
       submitDisabled={ended}
       submitLabel="Complete task"
-      onSubmit={async (values) => {
-        const body = { ...values, nextTaskId: isService ? undefined : newId() };
+      onSubmit={async (body) => {
         const result = await submit(completeTask, { params: { id: task.id }, body });
         const next = result.status === 'saved' && result.reply.next;
         toast(
