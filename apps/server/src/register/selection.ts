@@ -84,10 +84,14 @@ async function sift({ live }: Register, sieves: Sieve[]): Promise<Uint8Array> {
 /** Marks the rows that a filter matches. The list, its totals and every report select their assets here. */
 export const select = (register: Register, filter: AssetFilter) => sift(register, sievesOf(register, filter));
 
+/** Shared, since `selectAmong` never waits and sets each mark before it reads it. */
+let scratch = new Uint8Array(0);
+
 /** The same for a few rows, in the order given: the first `limit` of them that the filter matches. */
 export function selectAmong(register: Register, filter: AssetFilter, candidates: Int32Array, limit: number) {
   const sieves = sievesOf(register, filter);
-  const marks = new Uint8Array(register.live.length);
+  if (scratch.length < register.live.length) scratch = new Uint8Array(register.live.length * 2);
+  const marks = scratch;
   const matches: number[] = [];
   for (const row of candidates) {
     marks[row] = 1;
