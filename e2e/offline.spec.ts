@@ -96,7 +96,7 @@ test('a second tab works online, keeps its text offline, and takes over the outb
   await new AssetListPage(page).open('Anvil');
   await one.editAsset({ Name: 'Queued in the first tab' });
   await expect(one.strip).toContainText('1 change waiting');
-  await two.editAsset({ Name: 'Typed in the second tab' });
+  await two.tryEdit({ Name: 'Typed in the second tab' });
   await expect(two.page.getByRole('alert')).toContainText('Another tab holds the offline copy');
 
   // With no service worker here, SQLite itself can be fetched only online.

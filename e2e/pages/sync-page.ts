@@ -34,6 +34,12 @@ export class SyncPage extends AppPage {
 
   /** Edits the asset whose record is in front. */
   async editAsset(fields: Record<string, string>) {
+    await this.tryEdit(fields);
+    await expect(this.heading('Edit asset')).toBeHidden();
+  }
+
+  /** The same, for a save that leaves the form open. */
+  async tryEdit(fields: Record<string, string>) {
     const form = new AssetFormPage(this.page);
     await new AssetDetailPage(this.page).act('Edit');
     await form.fill(fields);
