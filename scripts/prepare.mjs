@@ -3,13 +3,24 @@ import { existsSync } from 'node:fs';
 import { basename } from 'node:path';
 import { buildServer, buildWeb, install, ROOT } from './checkout.mjs';
 
-const command = process.env.npm_command ?? '';
+const { npm_command: command = '', npm_config_global: global, FAM_INSTALL_ONLY } = process.env;
 
-if (!process.env.FAM_INSTALL_ONLY) {
+// For a git URL, npm installs in a temporary clone of this name, packs it, and throws it away.
+const fromGit = basename(ROOT).startsWith('git-clone');
+
+// With --global, npm's install in the clone is global too, and the two overwrite each other's files.
+if (fromGit && global === 'true') {
+  console.error(
+    'npm cannot install this globally from git. Run "npm pack URL", then "npm install --global FILE".',
+  );
+  process.exit(1);
+}
+
+if (!FAM_INSTALL_ONLY) {
   install({
+    // Installing a checkout by its path links it, and fetches nothing into it.
     justInstalled: ['ci', 'install'].includes(command) && existsSync('node_modules/esbuild'),
-    // For a git URL, npm installs in a temporary clone of this name, packs it, and throws it away.
-    toPack: command === 'pack' || basename(ROOT).startsWith('git-clone'),
+    toPack: fromGit || command === 'pack',
   });
   buildServer();
   buildWeb();
