@@ -4,8 +4,6 @@ import { useOrganization } from '@/context/organization';
 import { usePagedRead } from './usePagedRead';
 import { useRead } from './useRead';
 
-const HISTORY_PAGE = 3;
-
 export const useOpenTasks = () => usePagedRead(listTasks, {});
 
 export const useTask = (id: string) => useRead(getTask, { params: { id } });
@@ -20,5 +18,4 @@ export const useAssetTasks = (assetId: string) =>
     { enabled: useOrganization().can('doTasks') },
   );
 
-export const useServiceHistory = (id: string) =>
-  usePagedRead(serviceHistory, { params: { id }, query: { limit: HISTORY_PAGE } });
+export const useServiceHistory = (id: string) => usePagedRead(serviceHistory, { params: { id } });

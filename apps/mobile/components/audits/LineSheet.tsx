@@ -4,6 +4,7 @@ import type { AuditLine } from '@fam/domain/audits/records';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
+import { editsOf } from '@/components/kit/form/edits';
 import { FormSheet } from '@/components/kit/form/FormSheet';
 import { SelectField } from '@/components/kit/form/SelectField';
 import { TextField } from '@/components/kit/form/TextField';
@@ -13,16 +14,10 @@ import { type Marking, markLine } from '@/hooks/useAudits';
 const findings = z.object({ condition: auditMark.shape.condition, note: auditMark.shape.note });
 
 export function LineSheet({ line, onClose }: { line: AuditLine; onClose: () => void }) {
-  const form = useForm({
-    resolver: zodResolver(findings),
-    defaultValues: { condition: line.condition, note: line.note },
-  });
-  // Only what changed is sent, so that another auditor's entry in the other field stands.
-  async function save({ condition, note }: Marking) {
-    const changes = {
-      ...(condition !== line.condition && { condition }),
-      ...(note !== line.note && { note }),
-    };
+  const initial = { condition: line.condition, note: line.note };
+  const form = useForm({ resolver: zodResolver(findings), defaultValues: initial });
+  async function save(values: Omit<Marking, 'result'>) {
+    const changes = editsOf(initial, values);
     if (Object.keys(changes).length > 0) await markLine(line, changes);
     onClose();
   }

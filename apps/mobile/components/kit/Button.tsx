@@ -13,7 +13,7 @@ const VARIANTS = {
   destructive: { box: 'bg-destructive', text: 'text-on-action', color: 'onAction' },
 } as const;
 
-export interface ButtonProps {
+interface ButtonProps {
   label: string;
   onPress: () => void;
   variant?: keyof typeof VARIANTS;

@@ -25,7 +25,7 @@ export function Chip({ label, selected, icon, trailingIcon, ...props }: ChipProp
       {...props}
       aria-pressed={selected}
       accessibilityState={{ selected }}
-      className="min-h-11 max-w-[280px] justify-center rounded-full"
+      className="min-h-11 max-w-[280px] justify-center rounded-full web:focus-visible:-outline-offset-2"
     >
       <View
         className={cn(

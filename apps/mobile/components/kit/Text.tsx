@@ -18,7 +18,7 @@ export const MOST_GROWTH = { display: 1, title: 1.5, figure: 1.5 };
 
 const TABULAR: TextStyle = { fontVariant: ['tabular-nums'] };
 
-export interface TextProps extends NativeTextProps {
+interface TextProps extends NativeTextProps {
   variant?: keyof typeof VARIANTS;
   tone?: Tone;
   /** Equal-width digits, so that amounts line up. A `figure` always has them. */

@@ -2,7 +2,7 @@ import type { KeyboardEvent, Ref } from 'react';
 import { Platform, Pressable, type PressableProps, type View } from 'react-native';
 import { cn } from './cn';
 
-export interface TouchableProps extends Omit<PressableProps, 'onPress'> {
+interface TouchableProps extends Omit<PressableProps, 'onPress'> {
   onPress?: () => void;
   ref?: Ref<View>;
 }

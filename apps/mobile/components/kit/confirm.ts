@@ -1,7 +1,7 @@
 import { Alert, Platform } from 'react-native';
 import { create } from 'zustand';
 
-export interface Question {
+interface Question {
   title: string;
   message: string;
   /** The verb on the button that goes ahead, such as "Delete". */

@@ -1,5 +1,6 @@
 import { type Asset, CONDITION_LABELS } from '@fam/domain/assets/asset';
 import { formatDay } from '@fam/domain/day';
+import { useState } from 'react';
 import { View } from 'react-native';
 import { SectionRows } from '@/components/assets/detail/SectionRows';
 import { Button } from '@/components/kit/Button';
@@ -10,16 +11,24 @@ import { useOrganization } from '@/context/organization';
 import { useReferences } from '@/hooks/useReferences';
 import { useServiceHistory } from '@/hooks/useTasks';
 
+const SHOWN_AT_FIRST = 3;
+const SHOWN_PER_PRESS = 20;
+
 /** All the maintenance and services done on an asset, latest first. */
 export function ServiceHistory({ asset }: { asset: Asset }) {
   const { money } = useOrganization();
   const { nameOf } = useReferences();
   const history = useServiceHistory(asset.id);
+  const [shown, setShown] = useState(SHOWN_AT_FIRST);
+  const showMore = () => {
+    setShown(shown + SHOWN_PER_PRESS);
+    if (shown + SHOWN_PER_PRESS > history.items.length) history.loadMore();
+  };
 
   return (
     <SectionCard title="Service history" icon="construct-outline" testID="service-history" collapsible>
       <SectionRows read={history} empty="No work has been completed yet.">
-        {history.items.map((work) => (
+        {history.items.slice(0, shown).map((work) => (
           <View key={work.id} testID="work-done">
             <View className="flex-row gap-3">
               <Text variant="strong" className="flex-1">
@@ -44,13 +53,13 @@ export function ServiceHistory({ asset }: { asset: Asset }) {
           </View>
         ))}
       </SectionRows>
-      {history.hasMore && (
+      {(history.hasMore || history.items.length > shown) && (
         <Button
           label="Show earlier work"
           variant="plain"
           small
           loading={history.isLoadingMore}
-          onPress={history.loadMore}
+          onPress={showMore}
         />
       )}
     </SectionCard>

@@ -7,7 +7,7 @@ import { PickerField } from '@/components/kit/form/PickerField';
 import { SelectField } from '@/components/kit/form/SelectField';
 import { TextField } from '@/components/kit/form/TextField';
 
-export type OrganizationValues = z.output<typeof organizationFields>;
+type OrganizationValues = z.output<typeof organizationFields>;
 
 const COMMON = ['USD', 'EUR', 'GBP', 'INR', 'JPY', 'CAD', 'AUD', 'CHF'];
 const rank = (code: string) => (COMMON.includes(code) ? COMMON.indexOf(code) : COMMON.length);

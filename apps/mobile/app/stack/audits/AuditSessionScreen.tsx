@@ -20,7 +20,6 @@ import { SearchField } from '@/components/kit/SearchField';
 import { SkeletonCards } from '@/components/kit/Skeleton';
 import { Text } from '@/components/kit/Text';
 import { NeedsConnection } from '@/components/sync/NeedsConnection';
-import { SavedAt } from '@/components/sync/SavedAt';
 import { useOrganization } from '@/context/organization';
 import { useAudit, useAuditLines } from '@/hooks/useAudits';
 
@@ -33,7 +32,7 @@ export function AuditSessionScreen({ route, navigation }: ScreenProps<'AuditSess
   const [search, setSearch] = useState('');
   const [editing, setEditing] = useState<AuditLine>();
   const [scanning, setScanning] = useState(false);
-  const { data: audit, error, refetch, savedAt } = useAudit(id);
+  const { data: audit, error, refetch } = useAudit(id);
   const lines = useAuditLines(id, result, search);
   const markable = audit?.status === 'open' && can('runAudits');
   const renderLine = useCallback(
@@ -96,7 +95,6 @@ export function AuditSessionScreen({ route, navigation }: ScreenProps<'AuditSess
               </Text>
               <AuditProgress audit={audit} />
             </Card>
-            <SavedAt at={savedAt} />
             <SearchField label="Search by tag or name" value={search} onChange={setSearch} />
             <ChipRow>
               <Chip label="All" selected={!result} onPress={() => setResult(undefined)} />

@@ -89,6 +89,7 @@ function TaskPage({ task, onEnded }: { task: Task; onEnded: () => void }) {
       <Text variant="heading" level={2} className="pt-2">
         Work done
       </Text>
+      <TextField control={control} name="notes" label="Work notes" multiline />
       <Grid columns={2}>
         <MoneyField
           control={control}
@@ -106,7 +107,6 @@ function TaskPage({ task, onEnded }: { task: Task; onEnded: () => void }) {
           noneLabel="Unchanged"
         />
       </Grid>
-      <TextField control={control} name="notes" label="Work notes" multiline />
       <DateField control={control} name="date" label="Completion date" max={today} required />
     </FormScreen>
   );

@@ -25,8 +25,9 @@ export function Field({
   hint,
   error,
   className,
+  noteId,
   children,
-}: FieldLabelling & { error?: string; children: ReactNode }) {
+}: FieldLabelling & { error?: string; noteId?: string; children: ReactNode }) {
   return (
     <View className={cn('gap-1.5', className)} testID={`field-${label}`}>
       <Text variant="label" className="px-1" aria-hidden>
@@ -40,6 +41,7 @@ export function Field({
       {children}
       {error || hint ? (
         <Text
+          id={noteId}
           variant="caption"
           role={error ? 'alert' : undefined}
           tone={error ? 'danger' : undefined}

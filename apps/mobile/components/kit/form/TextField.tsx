@@ -1,4 +1,4 @@
-import { use } from 'react';
+import { use, useId } from 'react';
 import { type FieldValues, useController } from 'react-hook-form';
 import { Platform } from 'react-native';
 import { InputBox, type InputBoxProps } from '../InputBox';
@@ -20,12 +20,14 @@ export function LabelledInput({
   ...input
 }: LabelledInputProps) {
   const submit = use(SubmitContext);
+  const noteId = useId();
   return (
-    <Field label={label} required={required} hint={hint} error={error} className={className}>
+    <Field label={label} required={required} hint={hint} error={error} className={className} noteId={noteId}>
       <InputBox
         aria-label={label}
         aria-required={required}
         accessibilityHint={error ?? hint}
+        aria-describedby={error || hint ? noteId : undefined}
         invalid={!!error}
         readOnly={disabled}
         onSubmitEditing={Platform.OS === 'web' && !input.multiline ? submit : undefined}

@@ -1,11 +1,20 @@
 import { useRef } from 'react';
 import { type FieldValues, type UseFormReturn, useFormState } from 'react-hook-form';
+import { Platform } from 'react-native';
 import { showFormError } from './FormError';
 
 export interface Submitting<Values extends FieldValues, Output> {
   form: UseFormReturn<Values, unknown, Output>;
   /** Saves, then closes or navigates. Whatever it throws is shown on the form, which keeps what was typed. */
   onSubmit: (values: Output) => unknown;
+}
+
+/** The field at fault has the focus, but its message, or the notice that joins the footer, can push it out of view. */
+function revealFault() {
+  if (Platform.OS === 'web')
+    setTimeout(() =>
+      requestAnimationFrame(() => document.activeElement?.scrollIntoView({ block: 'center' })),
+    );
 }
 
 export function useSubmit<Values extends FieldValues, Output>({
@@ -21,8 +30,9 @@ export function useSubmit<Values extends FieldValues, Output>({
       await onSubmit(values);
     } catch (error) {
       showFormError(form, error);
+      revealFault();
     }
-  });
+  }, revealFault);
   const submit = () => {
     if (saving.current) return;
     saving.current = true;

@@ -1,15 +1,11 @@
-import { changeMember, inviteMember, memberFields, removeMember } from '@fam/domain/api/members';
+import { changeMember, memberFields, removeMember } from '@fam/domain/api/members';
 import type { Member } from '@fam/domain/people/records';
-import { type Role, ROLE_LABELS } from '@fam/domain/roles';
 import { zodResolver } from '@hookform/resolvers/zod';
-import { type Control, useForm, useWatch } from 'react-hook-form';
+import { useForm } from 'react-hook-form';
 import { Button } from '@/components/kit/Button';
 import { confirm } from '@/components/kit/confirm';
 import { showFormError } from '@/components/kit/form/FormError';
 import { FormSheet } from '@/components/kit/form/FormSheet';
-import { SelectField } from '@/components/kit/form/SelectField';
-import { TextField } from '@/components/kit/form/TextField';
-import { optionsOf } from '@/components/kit/options';
 import { Text } from '@/components/kit/Text';
 import { toast } from '@/components/kit/toast';
 import { NeedsConnection } from '@/components/sync/NeedsConnection';
@@ -17,62 +13,7 @@ import { useOrganization } from '@/context/organization';
 import { useOnline } from '@/hooks/useSync';
 import { refreshAccount } from '@/lib/account';
 import { submit } from '@/lib/sync/submit';
-import { ROLE_DETAILS } from './roles';
-
-function RoleField({ control }: { control: Control<{ email: string; role: Role }> }) {
-  const role = useWatch({ control, name: 'role' });
-  return (
-    <SelectField
-      control={control}
-      name="role"
-      label="Role"
-      required
-      options={optionsOf(ROLE_LABELS)}
-      hint={`${ROLE_DETAILS[role].summary}.`}
-    />
-  );
-}
-
-export function InviteSheet({ onClose }: { onClose: () => void }) {
-  const online = useOnline();
-  const form = useForm({
-    resolver: zodResolver(memberFields),
-    defaultValues: { email: '', role: 'viewer' as Role },
-  });
-  return (
-    <FormSheet
-      title="Invite someone"
-      subtitle="They join when they sign in"
-      form={form}
-      submitLabel="Send invitation"
-      submitDisabled={!online}
-      onClose={onClose}
-      onSubmit={async (body) => {
-        const sent = await submit(inviteMember, { body });
-        const emailed = sent.status === 'saved' && sent.reply.emailed;
-        toast(
-          emailed
-            ? `Invitation sent to ${body.email}`
-            : `Invited, but no e-mail went out. Ask ${body.email} to sign in.`,
-        );
-        onClose();
-      }}
-    >
-      <NeedsConnection action="Inviting" />
-      <TextField
-        control={form.control}
-        name="email"
-        label="E-mail"
-        required
-        inputMode="email"
-        autoCapitalize="none"
-        autoCorrect={false}
-        autoComplete="off"
-      />
-      <RoleField control={form.control} />
-    </FormSheet>
-  );
-}
+import { RoleField } from './RoleField';
 
 export function MemberSheet({ member, onClose }: { member: Member; onClose: () => void }) {
   const online = useOnline();
