@@ -9,7 +9,7 @@ import { clientOf } from './client';
 
 type Env = Record<string, string | undefined>;
 
-export const PROGRAM = [
+const PROGRAM = [
   process.execPath,
   fileURLToPath(new URL('../../../../dist/server/main.js', import.meta.url)),
 ];

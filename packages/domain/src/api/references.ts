@@ -72,22 +72,11 @@ export const {
   remove: removeLocation,
 } = LIST_ENDPOINTS.locations;
 
-export const {
-  list: listDepartments,
-  create: createDepartment,
-  edit: editDepartment,
-  remove: removeDepartment,
-} = LIST_ENDPOINTS.departments;
+export const { create: createDepartment, edit: editDepartment } = LIST_ENDPOINTS.departments;
+
+export const { create: createCategory, edit: editCategory } = LIST_ENDPOINTS.categories;
 
 export const {
-  list: listCategories,
-  create: createCategory,
-  edit: editCategory,
-  remove: removeCategory,
-} = LIST_ENDPOINTS.categories;
-
-export const {
-  list: listProviders,
   create: createProvider,
   edit: editProvider,
   remove: removeProvider,

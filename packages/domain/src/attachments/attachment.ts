@@ -6,7 +6,7 @@ import * as field from '../fields';
 import { LIMITS } from '../limits';
 import { type Problem, problemIf } from '../refusal';
 
-export const PHOTO_TYPES = ['image/jpeg', 'image/png', 'image/webp'] as const;
+const PHOTO_TYPES = ['image/jpeg', 'image/png', 'image/webp'] as const;
 export const ATTACHMENT_TYPES = [...PHOTO_TYPES, 'application/pdf'] as const;
 export type AttachmentType = (typeof ATTACHMENT_TYPES)[number];
 

@@ -3,7 +3,7 @@ import { addDays, type Day } from '../day';
 import { dueOrder, maySee, type Worker } from './due';
 import type { Task } from './records';
 
-export const ALERT_HOUR = 9;
+const ALERT_HOUR = 9;
 
 /** iOS keeps the soonest 64 scheduled notifications and drops the rest. */
 export const ALERT_WINDOW = 64;

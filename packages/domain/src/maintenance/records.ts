@@ -81,4 +81,3 @@ export const workDoneRecord = taskRecord.pick({
 export type Plan = z.output<typeof planRecord>;
 export type ServiceOrder = z.output<typeof serviceOrderRecord>;
 export type Task = z.output<typeof taskRecord>;
-export type WorkDone = z.output<typeof workDoneRecord>;

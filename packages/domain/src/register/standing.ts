@@ -4,7 +4,7 @@ import type { Minor } from '../money';
 // The groups that a held asset falls into on a day, for the Reports tab and the lists it opens.
 
 export const AGE_BANDS = ['under_1', '1_to_3', '3_to_5', '5_to_10', 'over_10'] as const;
-export type AgeBand = (typeof AGE_BANDS)[number];
+type AgeBand = (typeof AGE_BANDS)[number];
 
 export const AGE_LABELS: Record<AgeBand, string> = {
   under_1: 'Under 1 year',

@@ -6,7 +6,7 @@ import { referenceMonths, referenceValue } from './reference-value';
 
 export const SEEDED = { seed: 20_240_115, numRuns: 300 };
 
-export const LARGEST_AMOUNT = 10 ** 15 - 1;
+const LARGEST_AMOUNT = 10 ** 15 - 1;
 
 const shifted = (day: Day, days: number) => moment.utc(day).add(days, 'days').format('YYYY-MM-DD');
 
