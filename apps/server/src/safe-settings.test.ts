@@ -26,6 +26,8 @@ test.each([
   [{ DATABASE_URL: 'postgres://db.example.com/fam', ...postgres }, /needs TLS/],
   [{ DATABASE_URL: 'postgres://localhost/fam?host=db.example.com&sslmode=prefer', ...postgres }, /needs TLS/],
   [{ DATABASE_URL: 'mysql://localhost/fam' }, /DATABASE_URL must start with postgres/],
+  [{ DATABASE_URL: 'postgres://fam:pass#word@localhost/fam' }, /DATABASE_URL is not a valid URL/],
+  [{ TRUST_PROXY: 'nginx', ...smtp }, /TRUST_PROXY must be true, or/],
   [{ PORT: 'eighty' }, /PORT must be a whole number/],
 ])('refuses %o', (env, message) => {
   expect(() => check(env)).toThrow(message);
@@ -33,6 +35,8 @@ test.each([
 
 test.each([
   [{}],
+  [{ TRUST_PROXY: 'false' }],
+  [{ TRUST_PROXY: '10.0.0.0/8, ::1', ...smtp }],
   [{ HOST: '0.0.0.0', TRUST_PROXY: 'true', PUBLIC_URL: 'https://assets.example.com', ...smtp }],
   [{ DATABASE_URL: 'postgres://db.example.com/fam?sslmode=verify-full', ...postgres }],
   [{ DATABASE_URL: 'postgres://fam@/fam?host=/run/postgresql', ...postgres }],

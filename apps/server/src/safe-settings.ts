@@ -3,7 +3,7 @@ import { readFileSync } from 'node:fs';
 import { isAbsolute, relative, sep } from 'node:path';
 import { isLoopback } from './network';
 import { OperatorError } from './operator-error';
-import type { Settings } from './settings';
+import { readableDatabaseUrl, type Settings } from './settings';
 
 function refuseIf(unsafe: unknown, message: string): void {
   if (unsafe) throw new OperatorError(message);
@@ -15,8 +15,7 @@ function isInside(path: string, folder: string): boolean {
 }
 
 function lacksTls(databaseUrl: string): boolean {
-  // A URL with a user but no host, as used for a socket, is not one that URL reads.
-  const { hostname, searchParams } = new URL(databaseUrl.replace('@/', '@localhost/'));
+  const { hostname, searchParams } = new URL(readableDatabaseUrl(databaseUrl));
   const host =
     searchParams.get('host') ?? (decodeURIComponent(hostname) || process.env.PGHOST || 'localhost');
   const local = host.startsWith('/') || isLoopback(host);

@@ -21,7 +21,11 @@ export async function createServer(
 ): Promise<Server> {
   const { settings, print, database } = parts;
   const services: Services = { ...parts, mailer: createMailer(settings, print), commits: new EventEmitter() };
-  const app = await buildApp(services, webDir);
+  const app = await buildApp(services, webDir).catch(async (error: unknown) => {
+    // An open connection would keep the process from ending.
+    await database.close();
+    throw error;
+  });
   return {
     app,
     services,

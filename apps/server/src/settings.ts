@@ -1,3 +1,4 @@
+import { isIP } from 'node:net';
 import { join, resolve } from 'node:path';
 import envPaths from 'env-paths';
 import { z } from 'zod';
@@ -15,6 +16,20 @@ const whole = (min: number, max: number) => {
   return z.coerce.number(range).int(range).min(min, range).max(max, range);
 };
 
+const isProxyAddress = (entry: string) =>
+  isIP(entry.replace(/\/\d{1,3}$/, '')) !== 0 || ['loopback', 'linklocal', 'uniquelocal'].includes(entry);
+
+/** `true` stands for one proxy, wherever it is. */
+const proxies = z
+  .union([z.stringbool(), list])
+  .refine(
+    (given) => typeof given === 'boolean' || given.every(isProxyAddress),
+    "must be true, or the proxies' IP addresses or ranges",
+  );
+
+/** One with a user but no host, as used for a socket, is not one that URL reads. */
+export const readableDatabaseUrl = (databaseUrl: string) => databaseUrl.replace('@/', '@localhost/');
+
 const environment = z.object({
   PORT: whole(0, 65_535).default(4000),
   HOST: z.string().default('localhost'),
@@ -25,6 +40,10 @@ const environment = z.object({
   DATABASE_URL: z
     .string()
     .regex(/^postgres(ql)?:\/\//, 'must start with postgres://')
+    .refine(
+      (text) => URL.canParse(readableDatabaseUrl(text)),
+      'is not a valid URL; signs such as # or / in a password must be percent-encoded',
+    )
     .optional(),
   FAM_STORAGE_ENCRYPTED: optional,
   SMTP_URL: url(/^smtps?$/, 'smtps://user:password@mail.example.com'),
@@ -32,7 +51,7 @@ const environment = z.object({
   PUBLIC_URL: url(/^https?$/, 'https://assets.example.com'),
   TLS_CERT: optional,
   TLS_KEY: optional,
-  TRUST_PROXY: optional,
+  TRUST_PROXY: proxies.default(false),
   FAM_ORG_CREATORS: list,
   FAM_SIGN_IN_RATE: whole(1, 1_000_000).default(60),
   FAM_IOS_APP_IDS: list,
@@ -70,7 +89,7 @@ export function readSettings(variables: Record<string, string | undefined>) {
     publicUrl: env.PUBLIC_URL?.replace(/\/+$/, ''),
     tlsCert: env.TLS_CERT,
     tlsKey: env.TLS_KEY,
-    trustProxy: env.TRUST_PROXY === 'false' ? undefined : env.TRUST_PROXY,
+    trustProxy: env.TRUST_PROXY,
     /** Addresses, or `@domain`; empty lets anyone who can sign in create an organization. */
     orgCreators: env.FAM_ORG_CREATORS.map((entry) => entry.toLowerCase()),
     signInRate: env.FAM_SIGN_IN_RATE,

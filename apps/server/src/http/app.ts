@@ -21,7 +21,7 @@ export async function buildApp(services: Services, webDir: string): Promise<Fast
     genReqId: newId,
     bodyLimit: LIMITS.jsonBytes,
     requestTimeout: 300_000,
-    trustProxy: trustProxy === 'true' ? (_, hop) => hop === 0 : (trustProxy ?? false),
+    trustProxy: trustProxy === true ? (_, hop) => hop === 0 : trustProxy,
     frameworkErrors: sendError,
     ...(tlsCert && tlsKey && { https: { cert: readFileSync(tlsCert), key: readFileSync(tlsKey) } }),
   });
@@ -49,7 +49,12 @@ export async function buildApp(services: Services, webDir: string): Promise<Fast
   await app.register(swagger, {
     openapi: {
       openapi: '3.1.0',
-      info: { title: 'Fixed Asset Management', version: manifest.version },
+      info: {
+        title: 'Fixed Asset Management',
+        version: manifest.version,
+        description:
+          'The optional headers are `X-Org-Id`, which chooses the organization, and `Idempotency-Key` on writes. Later releases may add fields to replies.',
+      },
       components: { securitySchemes: { bearer: { type: 'http', scheme: 'bearer' } } },
     },
     transform: jsonSchemaTransform,
