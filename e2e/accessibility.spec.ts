@@ -28,6 +28,8 @@ test('every screen of the sample company passes axe, and fits 320 points', async
 
   function addressesOf(path: string) {
     const id = { tasks: task.id, audits: audits[0].id }[path.split('/')[0]] ?? task.assetId;
+    if (path === 'document') return ['reports/disposals'];
+    if (path === 'asset-selection') return [`${path}?title=Poor&condition=poor`];
     if (path !== 'reports/:kind') return [path.replace(/:(id|assetId)\b/, id)];
     const query = { audit: `?auditId=${audits[1].id}`, 'asset-sheet': `?assetId=${id}` };
     return REPORT_KINDS.map((kind) => `reports/${kind}${query[kind] ?? ''}`);
@@ -56,10 +58,13 @@ test('every screen of the sample company passes axe, and fits 320 points', async
     const paths = [...tabs.map((tab) => tab.toLowerCase()), ...screenPaths()];
     expect(paths).toEqual(expect.arrayContaining([...Object.keys(SHEETS), 'reports/:kind']));
 
-    // A document is opened from its report, and is scanned where that is tested.
-    for (const path of paths.filter((path) => path !== 'document')) {
+    for (const path of paths) {
       for (const address of addressesOf(path)) {
         await visit(address);
+        if (path === 'document') {
+          await app.button(/PDF/).click();
+          await expect(page.locator('iframe')).toBeVisible();
+        }
         await check();
       }
       for (const buttons of SHEETS[path] ?? []) {

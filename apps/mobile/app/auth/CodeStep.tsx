@@ -71,7 +71,7 @@ export function CodeStep({ email, onBack }: { email: string; onBack: () => void 
       />
       <FormError control={form.control} onRetry={submit} />
       <Button label="Sign in" loading={isSubmitting} onPress={submit} />
-      <View className="flex-row flex-wrap justify-between">
+      <View className="flex-row flex-wrap justify-around">
         <Button label="Use another e-mail" variant="plain" small onPress={onBack} />
         <Button
           label="Send a new code"

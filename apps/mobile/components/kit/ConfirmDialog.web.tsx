@@ -11,7 +11,7 @@ export function ConfirmDialog() {
   const { title, message, confirmLabel, cancelLabel = 'Cancel', destructive, answer } = question;
   return (
     <Dialog label={title} onRequestClose={() => answer(false)} className="justify-center p-5">
-      <View className="w-full max-w-[420px] gap-2 rounded-3xl border border-line bg-ground p-6">
+      <View className="max-h-full w-full max-w-[420px] gap-2 overflow-y-auto rounded-3xl border border-line bg-ground p-6">
         <Text variant="heading" level={2} className="font-black text-[20px] leading-[26px]">
           {title}
         </Text>
