@@ -1,5 +1,6 @@
 import type { Account } from '@fam/domain/api/auth';
 import type { Member, Organization } from '@fam/domain/people/records';
+import type { Expression } from 'kysely';
 import type { Db, Tables } from '../db/database';
 import { newId } from '../ids';
 import { acceptInvitations } from '../members/accept-invitations';
@@ -15,18 +16,18 @@ export const toOrganization = ({
 }: Tables['organizations']): Organization => org;
 
 /** A user's active memberships, oldest first. */
-export async function membershipsOf(db: Db, userId: string) {
+export async function membershipsOf(db: Db, user: string | Expression<string>) {
   const rows = await db
     .selectFrom('members')
     .innerJoin('organizations', 'organizations.id', 'members.orgId')
     .selectAll('organizations')
-    .select(['members.id as memberId', 'members.email', 'members.role'])
-    .where('members.userId', '=', userId)
+    .select(['members.id as memberId', 'members.userId', 'members.email', 'members.role'])
+    .where('members.userId', '=', user)
     .where('members.status', '=', 'active')
     .orderBy('members.createdAt')
     .orderBy('members.id')
     .execute();
-  return rows.map(({ memberId, email, role, ...org }) => ({
+  return rows.map(({ memberId, userId, email, role, ...org }) => ({
     org,
     member: { id: memberId, orgId: org.id, userId, email, role, status: 'active' } satisfies Member,
   }));

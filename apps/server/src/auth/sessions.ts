@@ -25,14 +25,21 @@ export async function startSession(
   return token;
 }
 
-export const findSession = ({ database, now }: Services, token: string) =>
+const liveSession = ({ database, now }: Services, token: string) =>
   database.db
     .selectFrom('sessions')
+    .where('tokenHash', '=', hashOf(token))
+    .where('expiresAt', '>', now().toISOString());
+
+export const findSession = (services: Services, token: string) =>
+  liveSession(services, token)
     .innerJoin('users', 'users.id', 'sessions.userId')
     .select(['users.id', 'users.email', 'sessions.tokenHash'])
-    .where('tokenHash', '=', hashOf(token))
-    .where('expiresAt', '>', now().toISOString())
     .executeTakeFirst();
+
+/** The id of the token's user, as part of another query. */
+export const userIdBehind = (services: Services, token: string) =>
+  liveSession(services, token).select('userId').$asScalar();
 
 export async function endSession({ database }: Services, tokenHash: string): Promise<void> {
   await database.db.deleteFrom('sessions').where('tokenHash', '=', tokenHash).execute();

@@ -16,6 +16,7 @@ import type { Scope } from '../scope';
 import type { Services } from '../services';
 import { commitWrite } from '../writes/commit';
 import { attemptOf } from '../writes/idempotency';
+import { giveWayToWrites } from '../writes/turns';
 import type { Write } from '../writes/write';
 
 declare module 'fastify' {
@@ -103,7 +104,16 @@ export const userRoute = <E extends Endpoint & { access: 'user' }>(
 export const readRoute = <E extends Endpoint & { access: Permission }>(
   endpoint: E,
   handle: (scope: Scope, input: Input<E>) => Answer<E>,
-) => route(endpoint, (services, request) => authorize(services, request, endpoint.access), handle);
+) =>
+  route(
+    endpoint,
+    async (services, request) => {
+      const scope = await authorize(services, request, endpoint.access);
+      if (endpoint.method === 'GET') await giveWayToWrites(scope.org.id);
+      return scope;
+    },
+    handle,
+  );
 
 /** Runs `handle` in the write path. It must use `write.db` alone, and wait for nothing else. */
 export const writeRoute = <E extends Endpoint & { access: Permission }>(

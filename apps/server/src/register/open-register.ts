@@ -37,33 +37,40 @@ const LISTS = {
   categoryId: 'categories',
 } as const;
 
-/** A filter on another organization's record, or on none, is refused rather than answered with zeros. */
-async function checkFilter(scope: Scope, filter: AssetFilter): Promise<void> {
-  for (const field of Object.keys(LISTS) as (keyof typeof LISTS)[]) {
-    const id = filter[field];
-    if (id) await findOwned(scope, LISTS[field], id, field);
-  }
+/** What has been read of an organization's lists since they last changed. */
+interface KnownLists {
+  referencesSeq: number;
+  tree?: Tree;
+  owned: Set<string>;
 }
 
-const trees = new WeakMap<AssetRows, { referencesSeq: number; tree: Tree }>();
+const knownLists = new WeakMap<AssetRows, KnownLists>();
 
-/** Reading a large tree takes longer than the rest of a page, so it is kept for as long as the index is. */
-async function treeOf(scope: Scope, { rows }: RegisterView): Promise<Tree> {
-  const { referencesSeq } = scope.org;
-  const kept = trees.get(rows);
-  if (kept && kept.referencesSeq >= referencesSeq) return kept.tree;
-  const tree = await loadTree(scope);
-  trees.set(rows, { referencesSeq, tree });
-  return tree;
+/** Reading the lists takes longer than the rest of a page, so they are kept for as long as the index is. */
+function listsOf({ org: { referencesSeq } }: Scope, { rows }: RegisterView): KnownLists {
+  if ((knownLists.get(rows)?.referencesSeq ?? -1) < referencesSeq)
+    knownLists.set(rows, { referencesSeq, owned: new Set() });
+  return knownLists.get(rows)!;
+}
+
+/** A filter on another organization's record, or on none, is refused rather than answered with zeros. */
+async function checkFilter(scope: Scope, filter: AssetFilter, { owned }: KnownLists): Promise<void> {
+  for (const field of Object.keys(LISTS) as (keyof typeof LISTS)[]) {
+    const id = filter[field];
+    if (!id || owned.has(LISTS[field] + id)) continue;
+    await findOwned(scope, LISTS[field], id, field);
+    owned.add(LISTS[field] + id);
+  }
 }
 
 /** The caller's register with every write committed before their request, ready for this filter. */
 export async function openRegister(scope: Scope, filter: AssetFilter = {}): Promise<Register> {
-  await checkFilter(scope, filter);
   const view = await indexesOf(scope.services).viewOf(scope.org);
+  const lists = listsOf(scope, view);
+  await checkFilter(scope, filter, lists);
   return {
     ...view,
     today: scope.books.today,
-    tree: filter.locationId ? await treeOf(scope, view) : new LocationTree([]),
+    tree: filter.locationId ? (lists.tree ??= await loadTree(scope)) : new LocationTree([]),
   };
 }

@@ -2,6 +2,7 @@ import type { Member } from '@fam/domain/people/records';
 import type { Db } from '../db/database';
 import type { Services } from '../services';
 import { type Attempt, onlyOnce } from './idempotency';
+import { inTurn } from './turns';
 import { Write } from './write';
 
 export interface Outcome<T> {
@@ -29,18 +30,6 @@ export async function writeWithin<T>(
   const write = new Write(services, transaction, org, member);
   const result = await work(write);
   await write.flush();
-  return result;
-}
-
-const queues = new Map<string, Promise<unknown>>();
-
-/** Writes wait for their organization here, not on a database connection that a read could be using. */
-function inTurn<T>(orgId: string, work: () => Promise<T>): Promise<T> {
-  const result = (queues.get(orgId) ?? Promise.resolve()).then(work);
-  const done: Promise<unknown> = result
-    .catch(() => {})
-    .then(() => queues.get(orgId) === done && queues.delete(orgId));
-  queues.set(orgId, done);
   return result;
 }
 
