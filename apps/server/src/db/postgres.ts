@@ -20,6 +20,7 @@ function kyselyOver(url: string, max: number): Db {
     types,
     connectionTimeoutMillis: 10_000,
     keepAlive: true,
+    keepAliveInitialDelayMillis: 10_000,
   });
   // A lost connection fails the query that was using it, and the pool opens another. Unheard, it ends the process.
   pool.on('error', () => {});
