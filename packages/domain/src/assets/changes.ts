@@ -1,13 +1,11 @@
 import type { Books } from '../books';
 import { type Day, monthsElapsed, pack } from '../day';
-import { toDecimal, toMinor } from '../money';
+import { canonical, toDecimal } from '../money';
 import { bookValueOn } from '../value/book-value';
 import { type Asset, type Revision, termsOf } from './asset';
 import type { AssetEdit, AssetFields, NewAsset, NewRevision } from './inputs';
 
 // What each write makes of an asset. The server stores the result, and the device shows it until then.
-
-const canonical = (amount: string, currency: string) => toDecimal(toMinor(amount, currency), currency);
 
 /** The asset with its `bookValue` as it stands on a day. */
 export const valuedOn = (asset: Asset, day: Day, currency: string): Asset => ({

@@ -4,7 +4,6 @@ import { LIMITS } from '../limits';
 import { CONDITIONS, USAGE_UNITS } from './asset';
 
 export const condition = field.oneOf('Condition', CONDITIONS);
-const life = field.wholeNumber('Useful life', 1, LIMITS.lifeMonths);
 
 /** The fields that a person sets and may later correct. */
 export const assetFields = z.strictObject({
@@ -19,7 +18,7 @@ export const assetFields = z.strictObject({
   inServiceDate: field.day('In-service date').nullable(),
   cost: field.amount('Cost'),
   salvageValue: field.amount('Salvage value'),
-  usefulLifeMonths: life,
+  usefulLifeMonths: field.wholeNumber('Useful life', 1, LIMITS.lifeMonths),
   condition,
   usageUnit: field.oneOf('Usage unit', USAGE_UNITS),
   serial: field.optionalText('Serial number'),
@@ -55,7 +54,10 @@ export const newRevision = z.strictObject({
   id: field.id().optional(),
   version: field.version,
   effectiveDate: field.day('Effective date'),
-  usefulLifeMonths: life,
+  // Its upper limit depends on the asset, so `newRevisionProblems` holds it.
+  usefulLifeMonths: z
+    .int('Useful life must be a whole number of months.')
+    .min(1, 'Useful life must be at least 1 month.'),
   salvageValue: shape.salvageValue,
   bookValue: field.amount('Book value').nullable().default(null),
   reason: field.requiredText('Reason', LIMITS.notesLength),

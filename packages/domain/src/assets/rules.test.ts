@@ -139,6 +139,15 @@ describe('an edit', () => {
 });
 
 describe('a revision', () => {
+  it('can keep or extend a life that an opening balance took past 600 months', () => {
+    const opening = { ...writeDown, effectiveDate: '2025-01-15', usefulLifeMonths: 780 + 120 };
+    const old = sampleAsset({ purchaseDate: '1960-01-15', revisions: [opening] });
+    const lasting = (usefulLifeMonths) => newRevisionProblems(old, { ...terms, usefulLifeMonths }, BOOKS);
+    expect(lasting(900)).toEqual([]);
+    expect(lasting(785 + 600)).toEqual([]);
+    expect(lasting(785 + 601)).toEqual(only('usefulLifeMonths', 'at most 1,385 months'));
+  });
+
   it.each([
     [{ effectiveDate: '2026-01-16' }, 'effectiveDate', 'future'],
     [{ effectiveDate: '2024-01-14' }, 'effectiveDate', 'before the purchase'],
@@ -146,6 +155,7 @@ describe('a revision', () => {
     [{ bookValue: '1999.99' }, 'bookValue', 'less than the salvage'],
     [{ salvageValue: '9500' }, 'salvageValue', '$9,166.67'],
     [{ usefulLifeMonths: 17 }, 'usefulLifeMonths', '17 months have passed'],
+    [{ usefulLifeMonths: 601 }, 'usefulLifeMonths', 'at most 600 months'],
   ])('is refused with %j', (fields, field, words) => {
     expect(newRevisionProblems(asset, { ...terms, ...fields }, BOOKS)).toEqual(only(field, words));
   });

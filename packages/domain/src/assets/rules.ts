@@ -1,7 +1,9 @@
 import { amountProblems, type Books, closedBooksProblems, pastDayProblems } from '../books';
+import { type Day, monthsElapsed, pack } from '../day';
 import { LIMITS } from '../limits';
 import { formatMoney, toMinor } from '../money';
 import { type Problem, problemIf } from '../refusal';
+import { counted } from '../text';
 import { firstRestatedDay } from '../value/movements';
 import { type RevisionFault, revisionFault } from '../value/revision-faults';
 import { type Asset, termsOf, type ValueFields } from './asset';
@@ -150,6 +152,13 @@ export function editProblems(asset: Asset, edit: Partial<AssetEdit>, books: Book
   ];
 }
 
+/** An opening balance can put an old asset's total life past the limit. The limit then applies to the life left. */
+function longestLife(asset: Asset, day: Day): number {
+  const inForce = (asset.revisions.at(-1) ?? asset).usefulLifeMonths;
+  if (inForce <= LIMITS.lifeMonths) return LIMITS.lifeMonths;
+  return monthsElapsed(pack(asset.inServiceDate ?? asset.purchaseDate), pack(day)) + LIMITS.lifeMonths;
+}
+
 export function newRevisionProblems(
   asset: Asset,
   input: Omit<NewRevision, 'version'>,
@@ -161,6 +170,8 @@ export function newRevisionProblems(
     below_salvage: input.bookValue === null ? 'salvageValue' : 'bookValue',
     no_life_left: 'usefulLifeMonths',
   };
+  const latest = asset.revisions.at(-1)?.effectiveDate;
+  const longest = longestLife(asset, input.effectiveDate);
   const revised = () => ({
     ...asset,
     revisions: [...asset.revisions, revisionOf(input, '', books.currency)],
@@ -174,13 +185,21 @@ export function newRevisionProblems(
         `An asset can have at most ${LIMITS.revisions} revisions.`,
       ),
       ...pastDayProblems('effectiveDate', 'Effective date', input.effectiveDate, asset, books),
+      ...problemIf(
+        input.usefulLifeMonths > longest,
+        'usefulLifeMonths',
+        `Useful life can be at most ${counted(longest, 'month')}.`,
+      ),
       ...costProblems(input, books),
       ...amountProblems('bookValue', 'Book value', input.bookValue, books),
     ],
     () =>
       revisionProblems(revised(), books, (why, { kind }) => ({
         field: fields[kind],
-        message: `This revision does not fit: ${why}.`,
+        message:
+          kind === 'out_of_order'
+            ? `There is an earlier revision dated ${latest}. Choose a later date, or withdraw that one first.`
+            : `This revision does not fit: ${why}.`,
       })),
     () => restatementProblems('effectiveDate', asset, revised(), books),
   );
