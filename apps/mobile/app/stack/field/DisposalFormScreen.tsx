@@ -2,7 +2,6 @@ import { requestDisposal } from '@fam/domain/api/disposals';
 import type { Asset } from '@fam/domain/assets/asset';
 import { isDay } from '@fam/domain/day';
 import {
-  type DisposalFields,
   disposalFields,
   disposalOutcome,
   disposalProblems,
@@ -15,23 +14,21 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm, useWatch } from 'react-hook-form';
 import type { ScreenProps } from '@/app/navigation';
 import { ActiveAsset } from '@/components/approvals/ActiveAsset';
+import { RequestForm } from '@/components/approvals/RequestForm';
 import { outcomeFacts } from '@/components/disposals/DisposalFacts';
 import { Card } from '@/components/kit/Card';
 import { FactGrid } from '@/components/kit/FactGrid';
 import { DateField } from '@/components/kit/form/DateField';
-import { FormScreen } from '@/components/kit/form/FormScreen';
 import { MoneyField } from '@/components/kit/form/MoneyField';
 import { SelectField } from '@/components/kit/form/SelectField';
 import { TextField } from '@/components/kit/form/TextField';
 import { optionsOf } from '@/components/kit/options';
-import { toast } from '@/components/kit/toast';
 import { useOrganization } from '@/context/organization';
-import { newId } from '@/lib/ids';
 import { submit } from '@/lib/sync/submit';
 
 const TITLE = 'Scrap or dispose';
 
-function DisposalForm({ asset, onDone }: { asset: Asset; onDone: () => void }) {
+function DisposalForm({ asset }: { asset: Asset }) {
   const { books, today, money } = useOrganization();
   const { currency } = books;
   const form = useForm({
@@ -49,21 +46,13 @@ function DisposalForm({ asset, onDone }: { asset: Asset; onDone: () => void }) {
   const [method, date, recoveredAmount] = useWatch({ control, name: ['method', 'date', 'recoveredAmount'] });
   const readable = isDay(date) && !amountFault(recoveredAmount, currency);
 
-  const request = async (values: DisposalFields) => {
-    await submit(requestDisposal, {
-      body: { ...values, id: newId(), assetId: asset.id, version: asset.version },
-    });
-    toast('Disposal requested. It takes effect once it is approved.');
-    onDone();
-  };
-
   return (
-    <FormScreen
-      form={form}
+    <RequestForm
+      kind="disposal"
       title={TITLE}
-      subtitle={`${asset.tag} · ${asset.name}`}
-      submitLabel="Request disposal"
-      onSubmit={request}
+      asset={asset}
+      form={form}
+      send={(body) => submit(requestDisposal, { body })}
     >
       <SelectField
         control={control}
@@ -99,22 +88,18 @@ function DisposalForm({ asset, onDone }: { asset: Asset; onDone: () => void }) {
         control={control}
         name="complianceRef"
         label="Compliance reference"
-        hint="The certificate or permit number."
+        hint="The certificate or permit number. Add its PDF to the asset before approval."
         required={needsComplianceRef(method)}
         autoCorrect={false}
       />
       <TextField control={control} name="counterparty" label="Buyer or recycler" />
       <TextField control={control} name="notes" label="Notes" multiline />
-    </FormScreen>
+    </RequestForm>
   );
 }
 
-export function DisposalFormScreen({ route: { params }, navigation }: ScreenProps<'DisposalForm'>) {
-  return (
-    <ActiveAsset id={params.assetId} title={TITLE}>
-      {(asset) => (
-        <DisposalForm asset={asset} onDone={() => navigation.popTo('AssetDetail', { id: asset.id })} />
-      )}
-    </ActiveAsset>
-  );
-}
+export const DisposalFormScreen = ({ route }: ScreenProps<'DisposalForm'>) => (
+  <ActiveAsset id={route.params.assetId} title={TITLE}>
+    {(asset) => <DisposalForm asset={asset} />}
+  </ActiveAsset>
+);

@@ -1,24 +1,22 @@
 import { requestTransfer } from '@fam/domain/api/transfers';
 import type { Asset } from '@fam/domain/assets/asset';
 import { withRules } from '@fam/domain/fields';
-import { type TransferFields, transferFields, transferProblems } from '@fam/domain/transfers/transfer';
+import { transferFields, transferProblems } from '@fam/domain/transfers/transfer';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 import type { ScreenProps } from '@/app/navigation';
 import { ActiveAsset } from '@/components/approvals/ActiveAsset';
+import { RequestForm } from '@/components/approvals/RequestForm';
 import { DateField } from '@/components/kit/form/DateField';
-import { FormScreen } from '@/components/kit/form/FormScreen';
 import { TextField } from '@/components/kit/form/TextField';
-import { toast } from '@/components/kit/toast';
 import { ReferenceField } from '@/components/references/ReferenceField';
 import { useOrganization } from '@/context/organization';
 import { useReferences } from '@/hooks/useReferences';
-import { newId } from '@/lib/ids';
 import { submit } from '@/lib/sync/submit';
 
 const TITLE = 'Transfer';
 
-function TransferForm({ asset, onDone }: { asset: Asset; onDone: () => void }) {
+function TransferForm({ asset }: { asset: Asset }) {
   const { books, today } = useOrganization();
   const { nameOf } = useReferences();
   const form = useForm({
@@ -27,21 +25,13 @@ function TransferForm({ asset, onDone }: { asset: Asset; onDone: () => void }) {
   });
   const { control } = form;
 
-  const request = async (values: TransferFields) => {
-    await submit(requestTransfer, {
-      body: { ...values, id: newId(), assetId: asset.id, version: asset.version },
-    });
-    toast('Transfer requested. The asset moves once it is approved.');
-    onDone();
-  };
-
   return (
-    <FormScreen
-      form={form}
+    <RequestForm
+      kind="transfer"
       title={TITLE}
-      subtitle={`${asset.tag} · ${asset.name}`}
-      submitLabel="Request transfer"
-      onSubmit={request}
+      asset={asset}
+      form={form}
+      send={(body) => submit(requestTransfer, { body })}
     >
       <ReferenceField
         clearable
@@ -69,16 +59,12 @@ function TransferForm({ asset, onDone }: { asset: Asset; onDone: () => void }) {
         min={asset.purchaseDate}
         required
       />
-    </FormScreen>
+    </RequestForm>
   );
 }
 
-export function TransferFormScreen({ route: { params }, navigation }: ScreenProps<'TransferForm'>) {
-  return (
-    <ActiveAsset id={params.assetId} title={TITLE}>
-      {(asset) => (
-        <TransferForm asset={asset} onDone={() => navigation.popTo('AssetDetail', { id: asset.id })} />
-      )}
-    </ActiveAsset>
-  );
-}
+export const TransferFormScreen = ({ route }: ScreenProps<'TransferForm'>) => (
+  <ActiveAsset id={route.params.assetId} title={TITLE}>
+    {(asset) => <TransferForm asset={asset} />}
+  </ActiveAsset>
+);
