@@ -50,7 +50,7 @@ test('a photo taken offline shows at once, and is sent on reconnecting', async (
   const app = new AttachmentsPage(page);
   await expect(app.section).toContainText('None yet');
   await page.context().setOffline(true);
-  await app.attach('Take photo', await app.photo('leak.png', 400, 300));
+  await app.attach('Take its picture', await app.photo('leak.png', 400, 300));
   await expect(app.button('Open leak.jpg')).toContainText('Pending sync');
   await expect(app.picture).toHaveJSProperty('naturalWidth', 256);
 

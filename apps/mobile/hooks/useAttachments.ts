@@ -8,6 +8,7 @@ import {
 } from '@fam/domain/attachments/attachment';
 import { LIMITS } from '@fam/domain/limits';
 import { refuseAny } from '@fam/domain/refusal';
+import { useOrganization } from '@/context/organization';
 import { type PhotoSource, pickPhotos } from '@/lib/attachments/photos';
 import { PDF } from '@/lib/documents/document';
 import { pickFile } from '@/lib/files/pick-file';
@@ -21,6 +22,7 @@ import { useRead } from './useRead';
 export function useAttachments(asset: Asset) {
   const params = { id: asset.id };
   const { data, ...read } = useRead(listAttachments, { params });
+  const { can } = useOrganization();
   const { openDocument } = useDocuments();
   const items = data?.items ?? [];
   const room = LIMITS.attachmentsPerAsset - items.length;
@@ -33,6 +35,7 @@ export function useAttachments(asset: Asset) {
   return {
     ...read,
     items,
+    mayAdd: can('fieldWork') && asset.status !== 'disposed',
     isFull: room <= 0,
     addPhotos: (source: PhotoSource) =>
       pickPhotos(source, room, (photo, index) => add(photo, items.length + index)),

@@ -27,12 +27,14 @@ export function usePrintLabels() {
       openDocument({
         title: `Label for ${asset.tag}`,
         fileName: `Label ${asset.tag}.pdf`,
+        forPaper: true,
         load: () => labelSheet([asset], organization.name),
       }),
     printFiltered: (query: AssetFilter & { sort?: Sort }) =>
       openDocument({
         title: 'Asset labels',
         fileName: 'Asset labels.pdf',
+        forPaper: true,
         load: async () => labelSheet(await assetsMatching(query), organization.name),
       }),
   };

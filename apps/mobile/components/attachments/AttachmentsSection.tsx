@@ -4,6 +4,7 @@ import { formatInstant } from '@fam/domain/day';
 import { LIMITS } from '@fam/domain/limits';
 import { useState } from 'react';
 import { View } from 'react-native';
+import { SectionState } from '@/components/assets/detail/SectionState';
 import { Button } from '@/components/kit/Button';
 import { confirm } from '@/components/kit/confirm';
 import { Grid } from '@/components/kit/Grid';
@@ -12,7 +13,6 @@ import { IconButton } from '@/components/kit/IconButton';
 import { ListRow } from '@/components/kit/ListRow';
 import { Notice } from '@/components/kit/Notice';
 import { SectionCard } from '@/components/kit/SectionCard';
-import { Skeleton } from '@/components/kit/Skeleton';
 import { Text } from '@/components/kit/Text';
 import { PendingMark } from '@/components/sync/PendingMark';
 import { useOrganization } from '@/context/organization';
@@ -22,12 +22,11 @@ import { PhotoTile } from './PhotoTile';
 
 export function AttachmentsSection({ asset }: { asset: Asset }) {
   const { can } = useOrganization();
-  const { items, isLoading, error, refetch, isFull, ...files } = useAttachments(asset);
+  const { items, mayAdd, isFull, ...files } = useAttachments(asset);
   const [running, setRunning] = useState<string>();
   const [failure, setFailure] = useState<string>();
   const photos = items.filter(({ contentType }) => isPhoto(contentType));
   const documents = items.filter(({ contentType }) => !isPhoto(contentType));
-  const mayAdd = can('fieldWork') && asset.status !== 'disposed';
   const mayManage = mayAdd && can('manageAssets');
 
   const run = (name: string, action: () => Promise<unknown>) => {
@@ -63,18 +62,11 @@ export function AttachmentsSection({ asset }: { asset: Asset }) {
       title="Photos and documents"
       summary={items.length > 0 ? String(items.length) : undefined}
     >
-      {isLoading && <Skeleton className="h-20" />}
-      {error && (
-        <Notice
-          tone="neutral"
-          message={error.message}
-          action={{ label: 'Try again', onPress: () => void refetch() }}
+      {items.length === 0 && (
+        <SectionState
+          read={files}
+          empty={mayAdd ? 'None yet. The first photo becomes the asset’s picture.' : 'None were added.'}
         />
-      )}
-      {!isLoading && !error && items.length === 0 && (
-        <Text className="text-quiet">
-          {mayAdd ? "None yet. The first photo becomes the asset's picture." : 'None were added.'}
-        </Text>
       )}
       {photos.length > 0 && (
         <Grid columns={3} wideColumns={4} gap={8}>

@@ -12,6 +12,8 @@ import { type DocumentRequest, PDF } from '@/lib/documents/document';
 import { PageView } from './PageView';
 import { PdfView } from './PdfView';
 
+const PRINT = { icon: 'print-outline', label: 'Print' } as const;
+const SAVE = { icon: 'download-outline', label: 'Save as PDF' } as const;
 const SHARE =
   Platform.OS === 'web'
     ? ({ icon: 'download-outline', label: 'Download' } as const)
@@ -33,7 +35,7 @@ export function DocumentViewer({ request, onClose }: { request: DocumentRequest;
         </Text>
         {document &&
           ('page' in document ? (
-            <Button small icon="download-outline" label="Save as PDF" onPress={() => page.current?.print()} />
+            <Button small {...(request.forPaper ? PRINT : SAVE)} onPress={() => page.current?.print()} />
           ) : (
             <IconButton bare {...SHARE} onPress={() => void document.share().catch(toastError)} />
           ))}

@@ -1,7 +1,7 @@
 import type { ListName } from '@fam/domain/references/records';
 import { useMemo, useState } from 'react';
-import { type Control, useController } from 'react-hook-form';
-import { NumberField } from '@/components/kit/form/NumberField';
+import { type Control, useController, useFormState } from 'react-hook-form';
+import { LifeField } from '@/components/assets/LifeField';
 import { PickerField } from '@/components/kit/form/PickerField';
 import { LabelledInput, TextField } from '@/components/kit/form/TextField';
 import { useReferences } from '@/hooks/useReferences';
@@ -51,16 +51,19 @@ function ServicesField({ control }: FieldsProps) {
 
 /** The name, and whatever else an entry of this list has. */
 export function EntryFields({ list, control, id }: FieldsProps & { list: ListName }) {
+  const { defaultValues } = useFormState({ control });
+  // A new entry may come with its name, typed into a picker.
+  const named = !id && !!defaultValues?.name;
   return (
     <>
-      <TextField control={control} name="name" label="Name" required autoFocus={!id} />
+      <TextField control={control} name="name" label="Name" required autoFocus={!id && !named} />
       {list === 'locations' && <ParentField control={control} id={id} />}
       {list === 'categories' && (
-        <NumberField
+        <LifeField
           control={control}
           name="defaultLifeMonths"
           label="Default useful life"
-          suffix="months"
+          autoFocus={named}
           hint="Fills in the life of a new asset. Existing assets keep theirs."
           required
         />

@@ -34,6 +34,9 @@ export function ReferenceField<Values extends FieldValues, Output>(
   const options = useMemo(() => choicesOf(kind, references, [value].flat()), [kind, references, value]);
   const [newCategory, setNewCategory] = useState<{ name: string; finish: (id?: string) => void }>();
 
+  const mayAdd = kind !== 'member' && can('administer');
+  const stuck = kind !== 'member' && !mayAdd && !references.isLoading && options.length === 0;
+
   const add = async (name: string) => {
     if (kind === 'member') return;
     if (kind !== 'category') return addEntry(LIST_OF_KIND[kind], { name });
@@ -51,7 +54,8 @@ export function ReferenceField<Values extends FieldValues, Output>(
         options={options}
         isLoading={references.isLoading}
         noneLabel={clearable ? (field.placeholder ?? 'None') : undefined}
-        onAdd={kind !== 'member' && can('administer') ? add : undefined}
+        hint={stuck ? 'There are none yet. An administrator adds them under More.' : field.hint}
+        onAdd={mayAdd ? add : undefined}
       />
       {newCategory && (
         <EntrySheet list="categories" initial={{ name: newCategory.name }} onClose={newCategory.finish} />

@@ -4,11 +4,10 @@ import { formatDay } from '@fam/domain/day';
 import { counted } from '@fam/domain/text';
 import { type Stay, staysOf } from '@fam/domain/transfers/stays';
 import { View } from 'react-native';
+import { SectionState } from '@/components/assets/detail/SectionState';
 import { Button } from '@/components/kit/Button';
 import { cn } from '@/components/kit/cn';
-import { Notice } from '@/components/kit/Notice';
 import { SectionCard } from '@/components/kit/SectionCard';
-import { Skeleton } from '@/components/kit/Skeleton';
 import { Text } from '@/components/kit/Text';
 import { usePagedRead } from '@/hooks/usePagedRead';
 import { useReferences } from '@/hooks/useReferences';
@@ -53,14 +52,8 @@ export function LocationHistory({ asset }: { asset: Asset }) {
       title="Location history"
       summary={moves.items.length > 0 && !moves.hasMore ? counted(moves.items.length, 'move') : undefined}
     >
-      {moves.error ? (
-        <Notice
-          tone="neutral"
-          message={moves.error.message}
-          action={{ label: 'Try again', onPress: () => void moves.refetch() }}
-        />
-      ) : stays.length === 0 ? (
-        <Skeleton className="h-10" />
+      {stays.length === 0 ? (
+        <SectionState read={moves} empty="Its moves appear here once the server has them." />
       ) : (
         <View role="list">
           {stays.map((stay, index) => (

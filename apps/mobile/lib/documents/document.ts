@@ -9,6 +9,8 @@ export interface DocumentRequest {
   title: string;
   /** With its extension. */
   fileName: string;
+  /** Its place is on paper, so a browser offers to print it rather than to save it. */
+  forPaper?: boolean;
   load: () => Promise<Printable | StoredBytes>;
 }
 

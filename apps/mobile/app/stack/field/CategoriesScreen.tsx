@@ -1,5 +1,5 @@
-import { counted } from '@fam/domain/text';
 import type { ScreenProps } from '@/app/navigation';
+import { lifeInWords } from '@/components/assets/LifeField';
 import { EntryRow } from '@/components/references/EntryRow';
 import { ListScreen } from '@/components/references/ListScreen';
 
@@ -15,7 +15,7 @@ export function CategoriesScreen({ navigation }: ScreenProps<'Categories'>) {
         <EntryRow
           entry={category}
           icon="pricetags-outline"
-          description={`Default life ${counted(category.defaultLifeMonths, 'month')}`}
+          description={`Default life ${lifeInWords(category.defaultLifeMonths)}`}
           onEdit={edit}
           onPress={() =>
             navigation.navigate('AssetSelection', { title: category.name, categoryId: category.id })

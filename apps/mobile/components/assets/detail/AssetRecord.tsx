@@ -15,8 +15,7 @@ import { useReportFiles } from '@/hooks/useReportFiles';
 import { refreshReads } from '@/lib/api/query-client';
 import { ActionTiles } from './ActionTiles';
 import { HeroCard } from './HeroCard';
-import { CareSections, RecordSections, ValueSections } from './sections';
-import { TimelineSection } from './TimelineSection';
+import { CareSections, ChartSections, DetailsSection, HistorySections } from './sections';
 import { useAssetActions } from './useAssetActions';
 
 /** The whole record: one column on a phone, two on a wide screen. */
@@ -46,10 +45,10 @@ export function AssetRecord({ asset }: { asset: Asset }) {
       {settled && <ActionTiles actions={actions} />}
     </>
   );
-  const value = settled && <ValueSections asset={asset} terms={terms} />;
+  const details = settled && <DetailsSection asset={asset} />;
+  const charts = settled && <ChartSections asset={asset} terms={terms} />;
   const care = settled && <CareSections asset={asset} />;
-  const record = settled && <RecordSections asset={asset} />;
-  const timeline = settled && <TimelineSection assetId={asset.id} />;
+  const history = settled && <HistorySections asset={asset} />;
 
   return (
     <Screen
@@ -85,21 +84,21 @@ export function AssetRecord({ asset }: { asset: Asset }) {
         <View className="flex-row items-start gap-5">
           <View className="flex-[5] gap-4">
             {head}
-            {record}
+            {details}
+            {care}
           </View>
           <View className="flex-[6] gap-4">
-            {value}
-            {care}
-            {timeline}
+            {charts}
+            {history}
           </View>
         </View>
       ) : (
         <>
           {head}
-          {value}
+          {details}
+          {charts}
           {care}
-          {record}
-          {timeline}
+          {history}
         </>
       )}
       {actions.sheet}

@@ -3,7 +3,7 @@ import { formatReading } from '@fam/domain/assets/usage';
 import { formatDay } from '@fam/domain/day';
 import type { Terms } from '@fam/domain/value/book-value';
 import { View } from 'react-native';
-import { AssetPicture } from '@/components/attachments/AssetPicture';
+import { HeroPicture } from '@/components/attachments/HeroPicture';
 import { Button } from '@/components/kit/Button';
 import { Card, Divider } from '@/components/kit/Card';
 import { ListRow } from '@/components/kit/ListRow';
@@ -21,12 +21,14 @@ interface HeroCardProps {
 
 /** What it is, what it is worth, where it belongs and what shape it is in. Each opens its own update. */
 export function HeroCard({ asset, terms, actions }: HeroCardProps) {
-  const { nameOf } = useReferences();
+  const { locations, nameOf } = useReferences();
+  const location = locations.get(asset.locationId);
+  const within = nameOf('location', location?.parentId);
   const { lastUsageReading, lastUsageDate } = asset;
   return (
     <Card hero testID="asset-hero" className="gap-4 pb-2">
       <View className="flex-row items-center gap-4">
-        <AssetPicture asset={asset} size={64} />
+        <HeroPicture asset={asset} />
         <View className="flex-1 gap-1.5">
           <Text
             testID="asset-name"
@@ -63,8 +65,8 @@ export function HeroCard({ asset, terms, actions }: HeroCardProps) {
         <ListRow
           testID="asset-place"
           icon="location-outline"
-          title={nameOf('location', asset.locationId)}
-          description={`Department: ${nameOf('department', asset.departmentId)}`}
+          title={location?.name ?? ''}
+          description={`${within && `${within}\n`}Department: ${nameOf('department', asset.departmentId)}`}
           onPress={actions.transfer}
         />
         <ListRow

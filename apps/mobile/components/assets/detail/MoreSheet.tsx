@@ -47,6 +47,16 @@ export function MoreSheet({ asset, onClose }: { asset: Asset; onClose: () => voi
           description="A QR code of the tag, for scanning"
           onPress={closeAnd(() => printAsset(asset))}
         />
+        {can('readReports') && (
+          <ListRow
+            icon="document-text-outline"
+            title="Record sheet"
+            description="Its particulars and schedule, as PDF or CSV"
+            onPress={closeAnd(() =>
+              navigation.navigate('Report', { kind: 'asset-sheet', assetId: asset.id }),
+            )}
+          />
+        )}
         {can('manageAssets') && (
           <ListRow
             icon="copy-outline"

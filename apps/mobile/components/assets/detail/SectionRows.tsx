@@ -1,11 +1,9 @@
 import { Fragment, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Divider } from '@/components/kit/Card';
-import { Notice } from '@/components/kit/Notice';
-import { Skeleton } from '@/components/kit/Skeleton';
-import { Text } from '@/components/kit/Text';
 import { SavedAt } from '@/components/sync/SavedAt';
 import type { ReadState } from '@/hooks/useRead';
+import { SectionState } from './SectionState';
 
 interface SectionRowsProps {
   read: ReadState;
@@ -17,27 +15,10 @@ interface SectionRowsProps {
 
 /** The rows of a section card between hairlines, or the reason why there are none. */
 export function SectionRows({ read, empty, divided = true, children }: SectionRowsProps) {
-  if (read.isLoading)
-    return (
-      <View role="progressbar" aria-label="Loading" className="gap-2">
-        <Skeleton className="w-3/5" />
-        <Skeleton className="h-3 w-2/5" />
-      </View>
-    );
-  if (read.error?.code === 'offline' && children.length === 0)
-    return <Text className="text-quiet">This shows once there is a connection.</Text>;
-  if (read.error && children.length === 0)
-    return (
-      <Notice
-        tone="warning"
-        message={read.error.message}
-        action={{ label: 'Try again', onPress: () => void read.refetch() }}
-      />
-    );
   return (
     <>
       <View>
-        {children.length === 0 && <Text className="text-quiet">{empty}</Text>}
+        {children.length === 0 && <SectionState read={read} empty={empty} />}
         {children.map((row, index) => (
           <Fragment key={row.key}>
             {divided && index > 0 && <Divider className="my-2.5" />}

@@ -12,10 +12,11 @@ import { Revisions } from '../value/Revisions';
 import { Schedule } from '../value/Schedule';
 import { ValueCurve } from '../value/ValueCurve';
 import { Particulars } from './Particulars';
+import { TimelineSection } from './TimelineSection';
 
 // The section cards under the hero card. They are memoized, so that opening a sheet redraws none of them.
 
-export const ValueSections = memo(function ValueSections({ asset, terms }: { asset: Asset; terms: Terms }) {
+export const ChartSections = memo(function ChartSections({ asset, terms }: { asset: Asset; terms: Terms }) {
   return (
     <>
       <SectionCard testID="value" title="Value over time" icon="trending-down-outline" collapsible>
@@ -31,27 +32,32 @@ export const ValueSections = memo(function ValueSections({ asset, terms }: { ass
       >
         <Schedule terms={terms} />
       </SectionCard>
+      {asset.usageUnit !== 'none' && <UsageSection asset={asset} />}
     </>
+  );
+});
+
+export const DetailsSection = memo(function DetailsSection({ asset }: { asset: Asset }) {
+  return (
+    <SectionCard testID="details" title="Details" icon="document-text-outline" collapsible>
+      <Particulars asset={asset} />
+    </SectionCard>
   );
 });
 
 export const CareSections = memo(function CareSections({ asset }: { asset: Asset }) {
   return (
     <>
-      {asset.usageUnit !== 'none' && <UsageSection asset={asset} />}
+      <AttachmentsSection asset={asset} />
       <UpcomingTasks asset={asset} />
       <ServiceHistory asset={asset} />
     </>
   );
 });
 
-export const RecordSections = memo(function RecordSections({ asset }: { asset: Asset }) {
+export const HistorySections = memo(function HistorySections({ asset }: { asset: Asset }) {
   return (
     <>
-      <SectionCard testID="details" title="Details" icon="document-text-outline" collapsible>
-        <Particulars asset={asset} />
-      </SectionCard>
-      <AttachmentsSection asset={asset} />
       <LocationHistory asset={asset} />
       <SectionCard
         testID="condition-history"
@@ -62,6 +68,7 @@ export const RecordSections = memo(function RecordSections({ asset }: { asset: A
       >
         <ConditionHistory asset={asset} />
       </SectionCard>
+      <TimelineSection assetId={asset.id} />
     </>
   );
 });

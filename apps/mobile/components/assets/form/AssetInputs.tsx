@@ -14,9 +14,9 @@ import { ReferenceField } from '@/components/references/ReferenceField';
 import { useOrganization } from '@/context/organization';
 import { FieldPairs } from '../FieldPairs';
 import { Fold } from './Fold';
-import { LifeField } from './LifeField';
 import { TagField } from './TagField';
-import type { AssetForm } from './values';
+import { UsefulLife } from './UsefulLife';
+import { type AssetForm, boughtInClosedBooks } from './values';
 
 const CONDITIONS = optionsOf(CONDITION_LABELS);
 const METERS = optionsOf({ none: 'Not metered', hours: 'Hours', km: 'Kilometres', cycles: 'Cycles' });
@@ -39,7 +39,8 @@ interface AssetInputsProps {
 /** The fields that adding and editing share. */
 export function AssetInputs({ form, assetId, asset, preview }: AssetInputsProps) {
   const { control } = form;
-  const { currency, today } = useOrganization().books;
+  const { books } = useOrganization();
+  const { currency, today } = books;
   const [frozen] = asset ? frozenValueProblems(asset) : [];
   const place = asset &&
     movesOnlyByTransfer(asset) && { disabled: true, hint: 'This now changes only by a transfer.' };
@@ -48,8 +49,10 @@ export function AssetInputs({ form, assetId, asset, preview }: AssetInputsProps)
 
   return (
     <>
-      <TagField form={form} assetId={assetId} />
-      <TextField control={control} name="name" label="Name" required />
+      <Grid columns={1} wideColumns={2} gap={16}>
+        <TagField form={form} assetId={assetId} />
+        <TextField control={control} name="name" label="Name" required />
+      </Grid>
       <ReferenceField control={control} name="categoryId" kind="category" required />
       <Grid columns={1} wideColumns={2} gap={16}>
         <ReferenceField control={control} name="locationId" kind="location" required {...place} />
@@ -58,6 +61,12 @@ export function AssetInputs({ form, assetId, asset, preview }: AssetInputsProps)
 
       <Heading>Value</Heading>
       {frozen && <Notice message={frozen.message} />}
+      {!frozen && asset && boughtInClosedBooks(asset, books) && (
+        <Notice
+          icon="lock-closed"
+          message="It was bought in a period whose books are closed. To change its value from now on, use Revise on its record."
+        />
+      )}
       <FieldPairs>
         <MoneyField
           control={control}
@@ -83,7 +92,7 @@ export function AssetInputs({ form, assetId, asset, preview }: AssetInputsProps)
           max={today}
           disabled={disabled}
         />
-        <LifeField form={form} followsCategory={!asset} disabled={disabled} />
+        <UsefulLife form={form} followsCategory={!asset} disabled={disabled} />
       </FieldPairs>
       {preview}
 

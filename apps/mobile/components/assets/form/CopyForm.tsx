@@ -5,6 +5,7 @@ import { nextTag, tagStem } from '@fam/domain/assets/tags';
 import { useState } from 'react';
 import { Screen } from '@/components/kit/Screen';
 import { SkeletonCards } from '@/components/kit/Skeleton';
+import { useOrganization } from '@/context/organization';
 import { useRead } from '@/hooks/useRead';
 import { NewAssetForm, type NewAssetFormProps } from './NewAssetForm';
 import { copiedValues } from './values';
@@ -13,6 +14,7 @@ type CopyFormProps = { source: Asset | NewAsset } & Pick<NewAssetFormProps, 'onS
 
 /** A new asset that starts from another, under the next free tag of its series. */
 export function CopyForm({ source, ...handlers }: CopyFormProps) {
+  const { books } = useOrganization();
   const series = useRead(listAssets, { query: { q: tagStem(source.tag), sort: '-tag' } });
   const [tag, setTag] = useState<string>();
   if (tag === undefined && !series.isFetching)
@@ -33,7 +35,7 @@ export function CopyForm({ source, ...handlers }: CopyFormProps) {
     <NewAssetForm
       {...handlers}
       subtitle={`Filled in from ${source.tag}`}
-      values={{ ...copiedValues(source), tag }}
+      values={{ ...copiedValues(source, books), tag }}
     />
   );
 }

@@ -48,6 +48,16 @@ export function NewAssetForm({ values, subtitle, onSaved, onAddAnother }: NewAss
       subtitle={subtitle}
       form={form}
       submitLabel="Save asset"
+      footer={
+        <Button
+          small
+          label="Save and add another"
+          variant="plain"
+          className="-my-1"
+          disabled={another.isSubmitting}
+          onPress={another.submit}
+        />
+      }
       onSubmit={async (input) => {
         await save(input);
         onSaved(id);
@@ -55,13 +65,6 @@ export function NewAssetForm({ values, subtitle, onSaved, onAddAnother }: NewAss
     >
       <AssetInputs form={form} assetId={id} preview={<NewValuePreview form={form} />} />
       <OpeningBalance form={form} />
-      <Button
-        label="Save and add another"
-        icon="duplicate-outline"
-        variant="secondary"
-        disabled={another.isSubmitting}
-        onPress={another.submit}
-      />
     </FormScreen>
   );
 }

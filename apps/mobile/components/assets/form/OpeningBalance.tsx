@@ -1,8 +1,8 @@
 import { DateField } from '@/components/kit/form/DateField';
 import { MoneyField } from '@/components/kit/form/MoneyField';
-import { NumberField } from '@/components/kit/form/NumberField';
 import { Grid } from '@/components/kit/Grid';
 import { useOrganization } from '@/context/organization';
+import { LifeField } from '../LifeField';
 import { Fold } from './Fold';
 import type { AssetForm } from './values';
 
@@ -25,11 +25,10 @@ export function OpeningBalance({ form }: { form: AssetForm }) {
           currency={currency}
           nullable
         />
-        <NumberField
+        <LifeField
           control={control}
           name="remainingLifeMonths"
           label="Remaining life"
-          suffix="months"
           hint="From that date. Blank keeps the useful life."
         />
       </Grid>

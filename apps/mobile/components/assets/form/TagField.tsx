@@ -17,6 +17,7 @@ export function TagField({ form: { control }, assetId }: { form: AssetForm; asse
       name="tag"
       label="Tag"
       required
+      placeholder="As on its label"
       autoCapitalize="characters"
       autoCorrect={false}
       hint={holder && holder.id !== assetId ? `Taken by “${holder.name}”.` : undefined}

@@ -1,5 +1,6 @@
 import type { Asset } from '@fam/domain/assets/asset';
 import { type AssetFields, assetFields, type NewAsset, type newAsset } from '@fam/domain/assets/inputs';
+import type { Books } from '@fam/domain/books';
 import type { Day } from '@fam/domain/day';
 import type { Resolver, UseFormReturn } from 'react-hook-form';
 import type { z } from 'zod';
@@ -25,11 +26,23 @@ export const blankValues = (today: Day, tag = ''): StartingValues => ({
   notes: '',
 });
 
-/** Another asset like this one, without what belongs to one unit alone. */
-export const copiedValues = (source: Asset | NewAsset): StartingValues => ({
+export const boughtInClosedBooks = ({ purchaseDate }: Asset | NewAsset, { closedThrough }: Books) =>
+  closedThrough !== null && purchaseDate <= closedThrough;
+
+/**
+ * Another asset like this one, without what belongs to one unit alone. Nothing can be added to closed
+ * books, so a copy of an asset bought by then is a new purchase.
+ */
+export const copiedValues = (source: Asset | NewAsset, books: Books): StartingValues => ({
   ...fieldsOf(source),
   serial: null,
   custodian: null,
+  ...(boughtInClosedBooks(source, books) && {
+    purchaseDate: books.today,
+    inServiceDate: null,
+    warrantyEnd: null,
+    invoiceRef: null,
+  }),
 });
 
 export const withSalvage = <Values extends StartingValues>(values: Values): Values => ({

@@ -80,7 +80,7 @@ export function LogUsageSheet({ asset, onClose }: { asset: Asset; onClose: () =>
         suffix={usageUnit === 'none' ? typed.unit : usageUnit}
         hint={
           gain === null || gain.startsWith('-')
-            ? 'What the meter shows in all.'
+            ? 'The total that the meter shows.'
             : `${formatReading(gain, usageUnit)} since the last reading.`
         }
       />

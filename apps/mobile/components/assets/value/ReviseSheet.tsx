@@ -2,7 +2,9 @@ import { reviseValue } from '@fam/domain/api/assets';
 import { type Asset, termsOf } from '@fam/domain/assets/asset';
 import { newRevision } from '@fam/domain/assets/inputs';
 import { newRevisionProblems } from '@fam/domain/assets/rules';
+import { isDay } from '@fam/domain/day';
 import { withRules } from '@fam/domain/fields';
+import { counted } from '@fam/domain/text';
 import { standingOn } from '@fam/domain/value/standing';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm, useWatch } from 'react-hook-form';
@@ -10,7 +12,6 @@ import { Card } from '@/components/kit/Card';
 import { DateField } from '@/components/kit/form/DateField';
 import { FormSheet } from '@/components/kit/form/FormSheet';
 import { MoneyField } from '@/components/kit/form/MoneyField';
-import { NumberField } from '@/components/kit/form/NumberField';
 import { TextField } from '@/components/kit/form/TextField';
 import { Text } from '@/components/kit/Text';
 import { toast } from '@/components/kit/toast';
@@ -18,6 +19,7 @@ import { useOrganization } from '@/context/organization';
 import { newId } from '@/lib/ids';
 import { submit } from '@/lib/sync/submit';
 import { FieldPairs } from '../FieldPairs';
+import { LifeField } from '../LifeField';
 import { ValueChange } from './ValueChange';
 
 const revisionFields = newRevision.omit({ id: true, version: true });
@@ -25,7 +27,7 @@ const revisionFields = newRevision.omit({ id: true, version: true });
 const previewFields = revisionFields.omit({ reason: true }).strip();
 
 export function ReviseSheet({ asset, onClose }: { asset: Asset; onClose: () => void }) {
-  const { books, today } = useOrganization();
+  const { books, today, money } = useOrganization();
   const { currency } = books;
   const { usefulLifeMonths, salvageValue } = asset.revisions.at(-1) ?? asset;
   const form = useForm({
@@ -34,11 +36,13 @@ export function ReviseSheet({ asset, onClose }: { asset: Asset; onClose: () => v
   });
   const { control } = form;
 
-  const draft = previewFields.safeParse(useWatch({ control })).data;
-  const fits = draft && newRevisionProblems(asset, { ...draft, reason: '' }, books).length === 0;
+  const typed = useWatch({ control });
+  const draft = previewFields.safeParse(typed).data;
+  const [problem] = draft ? newRevisionProblems(asset, { ...draft, reason: '' }, books) : [];
   const before = termsOf(asset, currency);
-  const after = fits && termsOf({ ...asset, revisions: [...asset.revisions, draft] }, currency);
-  const used = after && standingOn(after, draft.effectiveDate).monthsUsed;
+  const after = draft && !problem && termsOf({ ...asset, revisions: [...asset.revisions, draft] }, currency);
+  const { effectiveDate } = typed;
+  const then = effectiveDate && isDay(effectiveDate) ? standingOn(before, effectiveDate) : undefined;
 
   return (
     <FormSheet
@@ -65,13 +69,12 @@ export function ReviseSheet({ asset, onClose }: { asset: Asset; onClose: () => v
         max={today}
       />
       <FieldPairs>
-        <NumberField
+        <LifeField
           control={control}
           name="usefulLifeMonths"
           label="Useful life"
-          suffix="months"
           required
-          hint={used ? `In all, with the ${used} used` : 'In all, from the start'}
+          hint={then?.monthsUsed ? `Includes the ${counted(then.monthsUsed, 'month')} used.` : undefined}
         />
         <MoneyField
           control={control}
@@ -87,14 +90,16 @@ export function ReviseSheet({ asset, onClose }: { asset: Asset; onClose: () => v
         label="Book value on that date"
         currency={currency}
         nullable
-        hint="For a write-down or an opening balance. Blank carries the value over."
+        hint={`For a write-down or an opening balance. Blank keeps ${then ? money(then.bookValue) : 'the value'}.`}
       />
       <TextField control={control} name="reason" label="Reason" required />
       <Card>
         {after ? (
           <ValueChange before={before} after={after} alsoOn={draft.effectiveDate} />
         ) : (
-          <Text variant="caption">The new figures show here once the terms fit together.</Text>
+          <Text variant="caption">
+            {problem?.message ?? 'The new figures show here once the fields are filled in.'}
+          </Text>
         )}
       </Card>
     </FormSheet>

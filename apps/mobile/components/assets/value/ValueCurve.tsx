@@ -68,9 +68,7 @@ export function ValueCurve({ terms }: { terms: Terms }) {
       />
       <View className="-my-2 min-h-11 flex-row items-center justify-between">
         <Text variant="caption" className="shrink">
-          {chart.marked < points.length - 1
-            ? 'The dot is today. Dashes are still to come.'
-            : 'Touch the curve for the value on a date.'}
+          {chart.marked < points.length - 1 ? 'Dashed from today. Touch' : 'Touch'} the curve for any date.
         </Text>
         {day !== usual && (
           <Button

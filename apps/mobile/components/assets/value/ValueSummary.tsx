@@ -8,13 +8,14 @@ import { FactGrid } from '@/components/kit/FactGrid';
 import { ProgressBar } from '@/components/kit/ProgressBar';
 import { Text } from '@/components/kit/Text';
 import { useOrganization } from '@/context/organization';
+import { LeadAmount } from './LeadAmount';
 
 function lifeCaption({ inServiceDate }: Terms, used: number, life: number, today: Day): string {
   if (inServiceDate && inServiceDate > today) return `Enters service on ${formatDay(inServiceDate)}`;
   return `${used} of ${counted(life, 'month')} used`;
 }
 
-/** Past this many characters an amount takes a row of its own, or smaller type, rather than break. */
+/** Past this many characters an amount takes a row of its own rather than break. */
 const LONG_AMOUNT = 15;
 
 /** Today's book value and what makes it up: the head of a record, and the form's preview. */
@@ -23,7 +24,6 @@ export function ValueSummary({ terms, action }: { terms: Terms; action?: ReactNo
   const standing = standingOn(terms, today);
   const { nextCharge, fullyDepreciatedOn, monthsUsed, usefulLifeMonths } = standing;
   const { disposalDate } = terms;
-  const value = money(standing.bookValue);
   const amount = { numeric: true, full: money(terms.cost).length > LONG_AMOUNT };
 
   return (
@@ -32,14 +32,7 @@ export function ValueSummary({ terms, action }: { terms: Terms; action?: ReactNo
         <View className="flex-row flex-wrap items-center justify-between gap-2">
           <View className="max-w-full">
             <Text variant="label">{disposalDate ? 'Book value at disposal' : 'Book value today'}</Text>
-            <Text
-              testID="book-value"
-              variant={value.length > LONG_AMOUNT ? 'title' : 'display'}
-              numeric
-              selectable
-            >
-              {value}
-            </Text>
+            <LeadAmount testID="book-value">{money(standing.bookValue)}</LeadAmount>
           </View>
           {action}
         </View>

@@ -1,19 +1,17 @@
-import { LIMITS } from '@fam/domain/limits';
 import { useEffect, useRef } from 'react';
 import { useWatch } from 'react-hook-form';
-import { NumberField } from '@/components/kit/form/NumberField';
 import { useReferences } from '@/hooks/useReferences';
-import { lifeInWords } from '../value/wording';
+import { LifeField } from '../LifeField';
 import type { AssetForm } from './values';
 
-interface LifeFieldProps {
+interface UsefulLifeProps {
   form: AssetForm;
   /** Takes each chosen category's default, until the user types a life of their own. */
   followsCategory: boolean;
   disabled: boolean;
 }
 
-export function LifeField({ form, followsCategory, disabled }: LifeFieldProps) {
+export function UsefulLife({ form, followsCategory, disabled }: UsefulLifeProps) {
   const { control, getValues, setValue, getFieldState } = form;
   const [categoryId, life] = useWatch({ control, name: ['categoryId', 'usefulLifeMonths'] });
   const usual = useReferences().categories.get(categoryId)?.defaultLifeMonths;
@@ -26,18 +24,14 @@ export function LifeField({ form, followsCategory, disabled }: LifeFieldProps) {
     followed.current = usual;
   }, [followsCategory, usual, getValues, setValue, getFieldState]);
 
-  const inWords = life >= 12 && life <= LIMITS.lifeMonths && lifeInWords(life);
   return (
-    <NumberField
+    <LifeField
       control={control}
       name="usefulLifeMonths"
       label="Useful life"
-      suffix="months"
       required
       disabled={disabled}
-      hint={[inWords, usual !== undefined && life === usual && 'from the category']
-        .filter(Boolean)
-        .join(', ')}
+      hint={usual !== undefined && life === usual ? 'From the category.' : undefined}
     />
   );
 }
