@@ -20,9 +20,9 @@ export const useBreakdowns = (viewpoint: Viewpoint) =>
   useRead(reportBreakdowns, { query: viewpoint }, { keepPrevious: true });
 
 /** One page of a report's rows, with the subtotals and total of them all. */
-export const useReportPage = (kind: ReportKind, query: ReportQuery, cursor?: string, enabled = true) =>
+export const useReportPage = (kind: ReportKind, query: ReportQuery, cursor?: string) =>
   useRead(
     REPORT_ENDPOINTS[kind].table,
     { query: { ...queryFor(kind, query), cursor } },
-    { enabled, keepPrevious: true },
+    { keepPrevious: true },
   );

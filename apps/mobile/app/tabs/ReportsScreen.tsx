@@ -6,6 +6,7 @@ import { EmptyState } from '@/components/kit/EmptyState';
 import { IconButton } from '@/components/kit/IconButton';
 import { Screen } from '@/components/kit/Screen';
 import { Sheet } from '@/components/kit/Sheet';
+import { useWide } from '@/components/kit/useWide';
 import { AsOfChip } from '@/components/reports/AsOfChip';
 import { Dashboard } from '@/components/reports/dashboard/Dashboard';
 import { ReportList } from '@/components/reports/dashboard/ReportList';
@@ -19,12 +20,19 @@ export function ReportsScreen() {
   const { organization, today } = useOrganization();
   const [viewpoint, setViewpoint] = useState<Viewpoint>({});
   const [listing, setListing] = useState(false);
+  const wide = useWide();
   const summary = useSummary(viewpoint);
   const breakdowns = useBreakdowns(viewpoint);
   const change = (changed: Viewpoint) => setViewpoint({ ...viewpoint, ...changed });
   const refresh = () => Promise.all([summary.refetch(), breakdowns.refetch()]);
   // Figures saved on an earlier day are still the figures of that day.
   const asOf = viewpoint.asOf ?? (summary.isPrevious ? today : (summary.data?.asOf ?? today));
+
+  const allReports = {
+    icon: 'document-text-outline',
+    label: 'All reports',
+    onPress: () => setListing(true),
+  } as const;
 
   if (summary.data?.firstPurchaseDate === null)
     return (
@@ -42,7 +50,7 @@ export function ReportsScreen() {
       actions={
         <>
           <AsOfChip asOf={viewpoint.asOf} onChange={(day) => change({ asOf: day })} />
-          <IconButton icon="document-text-outline" label="All reports" onPress={() => setListing(true)} />
+          {wide ? <Button small {...allReports} /> : <IconButton {...allReports} />}
         </>
       }
     >

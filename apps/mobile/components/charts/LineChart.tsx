@@ -45,7 +45,7 @@ export function LineChart(props: LineChartProps) {
   const [first, last] = [dates[0], dates.at(-1)];
   if (!first || !last) return null;
 
-  const labelWidth = Math.max(axis.longestLabel.length * LABEL_SIZE * 0.66 - 10, 1);
+  const labelWidth = Math.max(axis.longestLabel.length * LABEL_SIZE * 0.62 - 4, 1);
   const left = PLOT_INSET.left + labelWidth;
   const plotWidth = width - left - PLOT_INSET.right;
   const span = days.at(-1) ?? 0;

@@ -53,7 +53,7 @@ export interface DateTick {
 }
 
 const DAY_STEPS = [1, 2, 7, 14];
-const MONTH_STEPS = [1, 2, 3, 6, 12, 24, 60, 120, 240, 600, 1200, 2400, 6000];
+const MONTH_STEPS = [1, 2, 3, 6, 12, 24, 60, 120, 240, 300, 600, 1200, 2400, 6000];
 
 /** At most `room` labels on round dates: days for a few weeks, else months, else years. */
 export function dateTicks(first: Day, last: Day, room: number): DateTick[] {

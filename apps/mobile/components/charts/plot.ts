@@ -14,7 +14,7 @@ export interface Series {
 /** What chart-kit keeps around its plot, beside the width of the value labels. */
 export const PLOT_INSET = { left: 18, right: 18 };
 
-export const colorOf = ({ tone = 'brand' }: Pick<Series, 'tone'>, colors: Palette) => colors[tone];
+const colorOf = ({ tone = 'brand' }: Pick<Series, 'tone'>, colors: Palette) => colors[tone];
 
 type Datum = Record<string, number | null>;
 

@@ -1,5 +1,5 @@
 /** Markup that is safe to embed. A plain string never is: `html` escapes it. */
-export class Html {
+class Html {
   constructor(readonly markup: string) {}
 }
 

@@ -4,7 +4,7 @@ import { MOVEMENT_KINDS } from '../value/movements';
  * Besides its own movements, a period takes over balances: the first from all earlier days, and
  * any of them from assets that were transferred into its scope, or out of it.
  */
-export const FLOW_KINDS = [...MOVEMENT_KINDS, 'carriedCount', 'carriedCost', 'carriedDepreciation'] as const;
+const FLOW_KINDS = [...MOVEMENT_KINDS, 'carriedCount', 'carriedCost', 'carriedDepreciation'] as const;
 
 export type FlowKind = (typeof FLOW_KINDS)[number];
 export type Flows<T = bigint> = Record<FlowKind, T>;

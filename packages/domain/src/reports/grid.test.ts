@@ -43,11 +43,16 @@ describe('the lines of a report', () => {
     ]);
   });
 
-  it.each([1, 2, 3, 4, 5])('reads the same when a page ends after row %i', (end) => {
-    const first = rowLines({ ...table, rows: rows.slice(0, end), nextCursor: 'next' });
-    const second = rowLines({ ...table, rows: rows.slice(end) }, rows[end - 1].group);
-    expect([...first, ...second]).toEqual(rowLines(table));
-  });
+  it.each([1, 2, 3, 4, 5])(
+    'reads the same when a page ends after row %i, but for a repeated heading',
+    (end) => {
+      const first = rowLines({ ...table, rows: rows.slice(0, end), nextCursor: 'next' });
+      const second = rowLines({ ...table, rows: rows.slice(end) }, end);
+      expect(second[0]).toMatchObject({ kind: 'heading', label: rows[end].group.toUpperCase() });
+      const continued = rows[end].group === rows[end - 1].group;
+      expect([...first, ...second.slice(continued ? 1 : 0)]).toEqual(rowLines(table));
+    },
+  );
 
   it('gives the subtotals as a table with the same total', () => {
     const { columns, lines } = subtotalGrid(table);

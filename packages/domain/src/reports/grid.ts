@@ -6,8 +6,11 @@ import type { Cell, Column, ReportTable, Row } from './table';
 /** A column with its place among a line's cells, which outlasts hiding and splitting columns. */
 export type GridColumn = Column & { at: number };
 
+/** A row's record, or the category that a subtotal stands for. */
+export type Link = NonNullable<Row['link']> | { to: 'category'; id: string };
+
 export type Line =
-  | { kind: 'row'; cells: Cell[]; link?: Row['link'] }
+  | { kind: 'row'; cells: Cell[]; link?: Link }
   | { kind: 'heading' | 'subtotal' | 'total'; label: string; cells: Cell[] };
 
 export interface Grid {
@@ -22,30 +25,30 @@ export const totalLines = ({ total }: ReportTable): Line[] =>
   total ? [{ kind: 'total', label: 'Total', cells: total }] : [];
 
 /**
- * One page of rows, each group between its heading and its subtotal. A group that the page cuts short
- * is closed by the next page, which is told of it through `openGroup`.
+ * One page of rows, which follows `skipped` others. Each group stands under its heading, and has its
+ * subtotal on the page where it ends.
  */
-export function rowLines(table: ReportTable, openGroup?: string): Line[] {
-  const subtotals = new Map(table.subtotals.map((subtotal) => [subtotal.key, subtotal]));
+export function rowLines(table: ReportTable, skipped = 0): Line[] {
   // A lone group's subtotal would repeat the total, and with nothing summed it would be blank.
-  const closed = subtotals.size > 1 && table.total !== null;
-  const lines: Line[] = [];
-  let open = openGroup === undefined ? undefined : subtotals.get(openGroup);
-  const close = () =>
-    open && closed && lines.push({ kind: 'subtotal', label: `Subtotal, ${open.label}`, cells: open.cells });
+  const closed = table.subtotals.length > 1 && table.total !== null;
+  let rows = 0;
+  const groups = new Map(
+    table.subtotals.map((group) => [group.key, { ...group, end: (rows += group.rowCount) }]),
+  );
 
-  for (const { cells, group, link } of table.rows) {
-    const subtotal = group === undefined ? undefined : subtotals.get(group);
-    if (subtotal !== open) {
-      close();
-      if (subtotal) lines.push({ kind: 'heading', label: subtotal.label, cells: [] });
-      open = subtotal;
-    }
-    lines.push({ kind: 'row', cells, link });
-  }
-  if (table.nextCursor !== null) return lines;
-  close();
-  return [...lines, ...totalLines(table)];
+  const lines = table.rows.flatMap(({ cells, group: key, link }, at): Line[] => {
+    const row: Line = { kind: 'row', cells, link };
+    const group = key === undefined ? undefined : groups.get(key);
+    if (!group) return [row];
+    const heading: Line = { kind: 'heading', label: group.label, cells: [] };
+    const subtotal: Line = { kind: 'subtotal', label: `Subtotal, ${group.label}`, cells: group.cells };
+    return [
+      ...(key === table.rows[at - 1]?.group ? [] : [heading]),
+      row,
+      ...(closed && skipped + at + 1 === group.end ? [subtotal] : []),
+    ];
+  });
+  return table.nextCursor === null ? [...lines, ...totalLines(table)] : lines;
 }
 
 /** The subtotals alone, as a table of their own that ends in the same total. */
@@ -64,9 +67,10 @@ export function subtotalGrid(table: ReportTable): Grid {
       ...summed,
     ],
     lines: [
-      ...table.subtotals.map(({ cells, label, rowCount }): Line => ({
+      ...table.subtotals.map(({ key, cells, label, rowCount }): Line => ({
         kind: 'row',
         cells: [...cells, label, rowCount],
+        link: table.groupedBy === 'Category' ? { to: 'category', id: key } : undefined,
       })),
       ...totalLines(table).map((line) => ({ ...line, cells: [...line.cells, null, table.rowCount] })),
     ],

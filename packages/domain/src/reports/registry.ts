@@ -23,8 +23,10 @@ export interface ReportDefinition {
   listed: boolean;
   /** What one row is, and several. */
   rowNoun: { one: string; many: string };
-  /** What the subtotals are of. */
+  /** What the subtotals are of. A `Category` subtotal's key is the category's id. */
   groupedBy?: string;
+  /** Its figures go on changing after today, as depreciation does. */
+  projects?: boolean;
 }
 
 const noun = (one: string, many = `${one}s`) => ({ one, many });
@@ -44,6 +46,7 @@ export const REPORTS: Record<ReportKind, ReportDefinition> = {
     takes: 'period',
     listed: true,
     rowNoun: noun('category', 'categories'),
+    projects: true,
   },
   depreciation: {
     title: 'Depreciation',
@@ -52,6 +55,7 @@ export const REPORTS: Record<ReportKind, ReportDefinition> = {
     listed: true,
     rowNoun: noun('line'),
     groupedBy: 'Month',
+    projects: true,
   },
   additions: {
     title: 'Additions',

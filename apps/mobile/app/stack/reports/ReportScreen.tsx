@@ -13,6 +13,7 @@ import { FileButtons } from '@/components/reports/report/FileButtons';
 import { Headline } from '@/components/reports/report/Headline';
 import { QueryControls } from '@/components/reports/report/QueryControls';
 import { ReportRows } from '@/components/reports/report/ReportRows';
+import { useReveal } from '@/components/reports/report/useReveal';
 import { Standing } from '@/components/reports/Standing';
 import { SavedAt } from '@/components/sync/SavedAt';
 import { useReportPage } from '@/hooks/useReports';
@@ -46,9 +47,11 @@ function Report({ kind, query, onChange }: ReportProps) {
   const { data: table, error, isPrevious, savedAt, refetch } = useReportPage(kind, query);
   const { title, description, takes } = REPORTS[kind];
   const dated = takes === 'asOf' || takes === 'period';
+  const { scroller, reveal } = useReveal();
 
   return (
     <Screen
+      ref={scroller}
       title={title}
       subtitle={table ? (dated ? formatPeriod(table.period) : subjectOf(table)) : description}
       width="wide"
@@ -62,7 +65,7 @@ function Report({ kind, query, onChange }: ReportProps) {
           {dated && <Standing day={table.period.to} />}
           <Headline table={table} />
           {table.rowCount > 0 ? (
-            <ReportRows key={JSON.stringify(query)} kind={kind} query={query} table={table} />
+            <ReportRows key={JSON.stringify(query)} kind={kind} query={query} table={table} reveal={reveal} />
           ) : (
             <EmptyState
               icon="file-tray-outline"

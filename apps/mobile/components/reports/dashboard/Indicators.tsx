@@ -9,6 +9,9 @@ import { StatCard } from '@/components/kit/StatCard';
 import { useOrganization } from '@/context/organization';
 import type { Viewpoint } from '@/hooks/useReports';
 
+/** Characters of an amount that stay readable in half a phone's width. */
+const FITS_HALF = 18;
+
 /** The six indicators. Each opens the records that add up to it. */
 export function Indicators({ summary, viewpoint }: { summary: Summary; viewpoint: Viewpoint }) {
   const navigation = useNavigation();
@@ -32,7 +35,7 @@ export function Indicators({ summary, viewpoint }: { summary: Summary; viewpoint
   });
 
   return (
-    <Grid columns={2} wideColumns={3}>
+    <Grid columns={money(summary.totalCost).length > FITS_HALF ? 1 : 2} wideColumns={3}>
       <StatCard
         label="Book value"
         icon="wallet-outline"

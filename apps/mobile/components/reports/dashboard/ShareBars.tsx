@@ -1,13 +1,22 @@
 import type { Share } from '@fam/domain/api/reports';
+import type { Condition } from '@fam/domain/assets/asset';
 import { counted } from '@fam/domain/text';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { Button } from '@/components/kit/Button';
+import { cn } from '@/components/kit/cn';
 import { Text } from '@/components/kit/Text';
 import { Touchable } from '@/components/kit/Touchable';
 import { useOrganization } from '@/context/organization';
 
+const BAR_COLOURS: Record<Condition, string> = {
+  new: 'bg-series3',
+  good: 'bg-brand',
+  fair: 'bg-series2',
+  poor: 'bg-series4',
+  broken: 'bg-danger',
+};
 const FIRST_SHOWN = 6;
 const MORE_SHOWN = 50;
 
@@ -43,7 +52,7 @@ export function ShareBars({ shares, by }: ShareBarsProps) {
             className="-mx-2 gap-1 rounded-xl bg-card px-2 py-2"
           >
             <View className="flex-row items-baseline gap-3">
-              <Text variant="strong" numberOfLines={2} className="flex-1 text-[14px]">
+              <Text variant="strong" numberOfLines={2} className="min-w-0 flex-1 text-[14px]">
                 {share.label}
               </Text>
               <Text variant="strong" numeric className="text-[14px]">
@@ -53,7 +62,7 @@ export function ShareBars({ shares, by }: ShareBarsProps) {
             <View className="h-2 rounded-full bg-line">
               {fraction > 0 && (
                 <View
-                  className="h-2 min-w-2 rounded-full bg-brand"
+                  className={cn('h-2 min-w-2 rounded-full', BAR_COLOURS[share.filter.condition ?? 'good'])}
                   style={{ width: `${(sizeOf(share) / largest) * 100}%` }}
                 />
               )}

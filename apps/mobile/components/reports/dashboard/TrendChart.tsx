@@ -7,14 +7,11 @@ import { LineChart } from '@/components/charts/LineChart';
 import type { Series } from '@/components/charts/plot';
 import { Badge } from '@/components/kit/Badge';
 import { cn } from '@/components/kit/cn';
-import { FactGrid } from '@/components/kit/FactGrid';
 import { Text } from '@/components/kit/Text';
 import { useWide } from '@/components/kit/useWide';
 import { useOrganization } from '@/context/organization';
+import { FigureList } from '../FigureList';
 import { movementsIn } from './trend-figures';
-
-/** Characters of an amount that fit half the card's width. */
-const FITS_BESIDE = 15;
 
 const KEYS = [
   { label: 'Book value', line: 'border-brand' },
@@ -47,9 +44,6 @@ export function TrendChart({ summary }: { summary: Summary }) {
   const [first, point] = [points[0], points[selected]];
   if (!first || !point) return null;
 
-  const movements = movementsIn(points);
-  // Decided for all months at once, so that the card keeps its height under a moving finger.
-  const stacked = points.some((each) => movements.some(({ name }) => money(each[name]).length > FITS_BESIDE));
   const month =
     point.date === monthEnd(point.date)
       ? formatDay(point.date, 'MMMM YYYY')
@@ -95,14 +89,8 @@ export function TrendChart({ summary }: { summary: Summary }) {
         <Text variant="strong" className="text-[14px]">
           {month}
         </Text>
-        <FactGrid
-          wideColumns={4}
-          facts={movements.map(({ name, label }) => ({
-            label,
-            value: money(point[name]),
-            numeric: true,
-            full: stacked,
-          }))}
+        <FigureList
+          figures={movementsIn(points).map(({ name, label }) => ({ label, text: money(point[name]) }))}
         />
       </View>
     </View>

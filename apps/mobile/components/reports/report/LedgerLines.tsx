@@ -42,13 +42,14 @@ function LedgerLine({ line, columns, currency }: LedgerProps & { line: Line }) {
   const details = filled.filter(({ role, type }) => !role || (role === 'figure' && type === 'money'));
   const link = line.kind === 'row' ? line.link : undefined;
   const openRecord = openLink(link);
+  const unfolds = details.length > 0 || openRecord !== undefined;
+  const Head = unfolds ? Touchable : View;
   const weight = line.kind !== 'row' && 'font-bold';
 
   return (
     <View className={cn('border-t border-line', line.kind === 'row' ? 'bg-ground' : 'bg-card')}>
-      <Touchable
-        aria-expanded={open}
-        onPress={() => setOpen(!open)}
+      <Head
+        {...(unfolds && { 'aria-expanded': open, onPress: () => setOpen(!open) })}
         className="min-h-12 flex-row items-center gap-2 py-2.5 pl-4 pr-3"
       >
         <View className="flex-1">
@@ -56,7 +57,7 @@ function LedgerLine({ line, columns, currency }: LedgerProps & { line: Line }) {
             <Text
               variant="strong"
               numberOfLines={open ? undefined : 2}
-              className={cn('flex-1 text-[14px]', weight)}
+              className={cn('min-w-0 flex-1 text-[14px]', weight)}
             >
               {line.kind === 'row' ? inRole('title') : line.label}
             </Text>
@@ -70,9 +71,11 @@ function LedgerLine({ line, columns, currency }: LedgerProps & { line: Line }) {
             </Text>
           ) : null}
         </View>
-        <Icon name={open ? 'chevron-up' : 'chevron-down'} size={14} color="quiet" />
-      </Touchable>
-      {open && (
+        <View className="w-3.5">
+          {unfolds && <Icon name={open ? 'chevron-up' : 'chevron-down'} size={14} color="quiet" />}
+        </View>
+      </Head>
+      {open && unfolds && (
         <View className="gap-1.5 pb-3 pl-4 pr-[34px]">
           {details.map((column, index) => {
             const closes = !!column.section && column.section !== details[index + 1]?.section;
@@ -93,7 +96,11 @@ function LedgerLine({ line, columns, currency }: LedgerProps & { line: Line }) {
                     variant="caption"
                     numeric={isNumeric(column.type)}
                     selectable
-                    className={cn('flex-1 text-right text-ink', closes && 'font-bold')}
+                    className={cn(
+                      'flex-1 text-right text-ink',
+                      column.type === 'text' && 'min-w-0',
+                      closes && 'font-bold',
+                    )}
                   >
                     {textOf(column)}
                   </Text>
@@ -105,7 +112,7 @@ function LedgerLine({ line, columns, currency }: LedgerProps & { line: Line }) {
             <Button
               small
               variant="secondary"
-              label={`Open ${link.to}`}
+              label={link.to === 'category' ? 'Show only this category' : `Open ${link.to}`}
               onPress={openRecord}
               className="mt-1 self-start"
             />

@@ -26,7 +26,7 @@ interface PeriodProps {
 }
 
 /** A month, a fiscal quarter or year to step through, or any range. */
-export function PeriodBar({ period, onChange }: PeriodProps) {
+export function PeriodBar({ period, projects, onChange }: PeriodProps & { projects?: boolean }) {
   const { today, organization } = useOrganization();
   const { fiscalStartMonth } = organization;
   const wide = useWide();
@@ -69,7 +69,7 @@ export function PeriodBar({ period, onChange }: PeriodProps) {
           onPress={() => setEditing(true)}
         />
       )}
-      {whole && whole.from <= today && today < whole.to && (
+      {projects && whole && whole.from <= today && today < whole.to && (
         <Button
           small
           variant="plain"

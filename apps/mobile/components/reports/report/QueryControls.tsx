@@ -17,7 +17,7 @@ interface QueryControlsProps {
 /** The controls for whatever a kind of report takes. */
 export function QueryControls({ kind, query, onChange }: QueryControlsProps) {
   const { today, organization } = useOrganization();
-  const { takes } = REPORTS[kind];
+  const { takes, projects } = REPORTS[kind];
   const { to = today, from = fiscalYearStart(to, organization.fiscalStartMonth), by = 'year' } = query;
 
   if (takes === 'audit') return null;
@@ -30,7 +30,7 @@ export function QueryControls({ kind, query, onChange }: QueryControlsProps) {
     );
   return (
     <View className="gap-3">
-      {takes === 'period' && <PeriodBar period={{ from, to }} onChange={onChange} />}
+      {takes === 'period' && <PeriodBar period={{ from, to }} projects={projects} onChange={onChange} />}
       <ScopeChips scope={query} onChange={onChange}>
         {takes === 'asOf' && <AsOfChip asOf={query.asOf} onChange={(asOf) => onChange({ asOf })} />}
       </ScopeChips>
