@@ -12,7 +12,6 @@ import { useOrganization } from '@/context/organization';
 import { type PhotoSource, pickPhotos } from '@/lib/attachments/photos';
 import { PDF } from '@/lib/documents/document';
 import { pickFile } from '@/lib/files/pick-file';
-import { newId } from '@/lib/ids';
 import { attachmentBytes } from '@/lib/sync/attachment-bytes';
 import { submit } from '@/lib/sync/submit';
 import { useDocuments } from './useDocuments';
@@ -29,7 +28,7 @@ export function useAttachments(asset: Asset) {
 
   const add = async (file: NewAttachment, count: number) => {
     refuseAny(attachmentProblems(asset, count, file));
-    await submit(addAttachment, { params, body: { ...file, id: newId() } });
+    await submit(addAttachment, { params, body: file });
   };
 
   return {

@@ -4,14 +4,13 @@ import type { ReactNode } from 'react';
 import type { FieldValues, UseFormReturn } from 'react-hook-form';
 import { FormScreen } from '@/components/kit/form/FormScreen';
 import { toast } from '@/components/kit/toast';
-import { newId } from '@/lib/ids';
 
 interface RequestFormProps<Values extends FieldValues, Fields> {
   kind: 'transfer' | 'disposal';
   title: string;
   asset: Asset;
   form: UseFormReturn<Values, unknown, Fields>;
-  send: (body: Fields & { id: string; assetId: string; version: number }) => Promise<unknown>;
+  send: (body: Fields & { assetId: string; version: number }) => Promise<unknown>;
   children: ReactNode;
 }
 
@@ -25,7 +24,7 @@ export function RequestForm<Values extends FieldValues, Fields>(props: RequestFo
       subtitle={`${asset.tag} · ${asset.name}`}
       submitLabel={`Request ${kind}`}
       onSubmit={async (fields) => {
-        await send({ ...fields, id: newId(), assetId: asset.id, version: asset.version });
+        await send({ ...fields, assetId: asset.id, version: asset.version });
         toast(`The ${kind} is waiting for approval.`);
         navigation.dispatch(StackActions.popTo('AssetDetail', { id: asset.id }));
       }}

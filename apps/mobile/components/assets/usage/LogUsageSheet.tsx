@@ -15,7 +15,6 @@ import { ListRow } from '@/components/kit/ListRow';
 import { Segmented } from '@/components/kit/Segmented';
 import { toast } from '@/components/kit/toast';
 import { useOrganization } from '@/context/organization';
-import { newId } from '@/lib/ids';
 import { submit } from '@/lib/sync/submit';
 
 const UNITS = METER_UNITS.map((unit) => ({ value: unit, label: unit }));
@@ -41,7 +40,7 @@ export function LogUsageSheet({ asset, onClose }: { asset: Asset; onClose: () =>
       submitLabel="Save reading"
       onClose={onClose}
       onSubmit={async (values) => {
-        await submit(logUsage, { params: { id: asset.id }, body: { ...values, id: newId() } });
+        await submit(logUsage, { params: { id: asset.id }, body: values });
         toast('Reading saved');
         onClose();
       }}

@@ -16,7 +16,6 @@ import { TextField } from '@/components/kit/form/TextField';
 import { Text } from '@/components/kit/Text';
 import { toast } from '@/components/kit/toast';
 import { useOrganization } from '@/context/organization';
-import { newId } from '@/lib/ids';
 import { submit } from '@/lib/sync/submit';
 import { FieldPairs } from '../FieldPairs';
 import { LifeField } from '../LifeField';
@@ -54,7 +53,7 @@ export function ReviseSheet({ asset, onClose }: { asset: Asset; onClose: () => v
       onSubmit={async (values) => {
         await submit(reviseValue, {
           params: { id: asset.id },
-          body: { ...values, id: newId(), version: asset.version },
+          body: { ...values, version: asset.version },
         });
         toast('Value revised');
         onClose();
