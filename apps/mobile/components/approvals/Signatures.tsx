@@ -9,7 +9,7 @@ export function Signatures({ request }: { request: AssetRequest }) {
   const { nameOf } = useReferences();
   const line = (did: string, memberId: string | null, at: string) => (
     <View className="flex-row flex-wrap justify-between gap-x-3">
-      <Text variant="caption" className="shrink text-ink">
+      <Text variant="caption" className="max-w-full text-ink">
         {did} by {nameOf('member', memberId) || 'a member'}
       </Text>
       <Text variant="caption">{formatInstant(at)}</Text>

@@ -31,6 +31,7 @@ export function MonthEndCard({ viewpoint: { asOf, ...scope } }: { viewpoint: Vie
       </View>
       <Text variant="caption">
         Roll-forward, depreciation, additions, disposals, transfers and the register, in one PDF.
+        {!closed && !can('administer') && ' Its figures can change until an administrator closes the books.'}
       </Text>
       <View className="flex-row flex-wrap gap-2">
         <Button

@@ -8,6 +8,7 @@ import { Button } from '@/components/kit/Button';
 import { cn } from '@/components/kit/cn';
 import { Text } from '@/components/kit/Text';
 import { Touchable } from '@/components/kit/Touchable';
+import { useCramped } from '@/components/kit/useWide';
 import { useOrganization } from '@/context/organization';
 
 const BAR_COLOURS: Record<Condition, string> = {
@@ -30,6 +31,7 @@ interface ShareBarsProps {
 export function ShareBars({ shares, by }: ShareBarsProps) {
   const navigation = useNavigation();
   const { money } = useOrganization();
+  const cramped = useCramped();
   const [shown, setShown] = useState(FIRST_SHOWN);
   const sizeOf = (share: Share) => (by === 'value' ? Number(share.totalBookValue) : share.assetCount);
   const total = shares.reduce((sum, share) => sum + sizeOf(share), 0);
@@ -51,8 +53,12 @@ export function ShareBars({ shares, by }: ShareBarsProps) {
             onPress={() => navigation.navigate('AssetSelection', { title: share.label, ...share.filter })}
             className="-mx-2 gap-1 rounded-xl bg-card px-2 py-2"
           >
-            <View className="flex-row items-baseline gap-3">
-              <Text variant="strong" numberOfLines={2} className="min-w-0 flex-1 text-[14px]">
+            <View className={cn(!cramped && 'flex-row items-baseline gap-3')}>
+              <Text
+                variant="strong"
+                numberOfLines={2}
+                className={cn('text-[14px]', !cramped && 'min-w-0 flex-1')}
+              >
                 {share.label}
               </Text>
               <Text variant="strong" numeric className="text-[14px]">

@@ -1,12 +1,14 @@
 import type { GridColumn, Line } from '@fam/domain/reports/grid';
 import { formatCell, isNumeric } from '@fam/domain/reports/table';
-import { Fragment, useState } from 'react';
+import { useState } from 'react';
 import { View } from 'react-native';
 import { Button } from '@/components/kit/Button';
 import { cn } from '@/components/kit/cn';
 import { Icon } from '@/components/kit/Icon';
 import { Text } from '@/components/kit/Text';
 import { Touchable } from '@/components/kit/Touchable';
+import { useCramped } from '@/components/kit/useWide';
+import { LedgerDetails } from './LedgerDetails';
 import { useOpenLink } from './useOpenLink';
 
 interface LedgerProps {
@@ -29,6 +31,7 @@ export const LedgerLines = ({ lines, ...ledger }: LedgerProps & { lines: readonl
 function LedgerLine({ line, columns, currency }: LedgerProps & { line: Line }) {
   const [open, setOpen] = useState(line.kind === 'total');
   const openLink = useOpenLink();
+  const cramped = useCramped();
   const filled = columns.filter(({ at }) => line.cells[at] != null && line.cells[at] !== '');
   const textOf = ({ at, type }: GridColumn) => formatCell(line.cells[at] ?? null, type, currency);
   const inRole = (role: GridColumn['role']) =>
@@ -53,15 +56,19 @@ function LedgerLine({ line, columns, currency }: LedgerProps & { line: Line }) {
         className="min-h-12 flex-row items-center gap-2 py-2.5 pl-4 pr-3"
       >
         <View className="flex-1">
-          <View className="flex-row gap-2">
+          <View className={cn(!cramped && 'flex-row gap-2')}>
             <Text
               variant="strong"
               numberOfLines={open ? undefined : 2}
-              className={cn('min-w-0 flex-1 text-[14px]', weight)}
+              className={cn('text-[14px]', !cramped && 'min-w-0 flex-1', weight)}
             >
               {line.kind === 'row' ? inRole('title') : line.label}
             </Text>
-            <Text variant="strong" numeric className={cn('max-w-[70%] text-right text-[14px]', weight)}>
+            <Text
+              variant="strong"
+              numeric
+              className={cn('text-[14px]', !cramped && 'max-w-[70%] text-right', weight)}
+            >
               {inRole('figure')}
             </Text>
           </View>
@@ -77,37 +84,7 @@ function LedgerLine({ line, columns, currency }: LedgerProps & { line: Line }) {
       </Head>
       {open && unfolds && (
         <View className="gap-1.5 pb-3 pl-4 pr-[34px]">
-          {details.map((column, index) => {
-            const closes = !!column.section && column.section !== details[index + 1]?.section;
-            return (
-              <Fragment key={column.at}>
-                {column.section && column.section !== details[index - 1]?.section ? (
-                  <Text variant="label" tone="good" className="pt-2">
-                    {column.section}
-                  </Text>
-                ) : null}
-                <View
-                  className={cn('flex-row justify-between gap-3', closes && 'border-t border-line pt-1.5')}
-                >
-                  <Text variant="caption" className="max-w-[60%]">
-                    {column.label}
-                  </Text>
-                  <Text
-                    variant="caption"
-                    numeric={isNumeric(column.type)}
-                    selectable
-                    className={cn(
-                      'flex-1 text-right text-ink',
-                      column.type === 'text' && 'min-w-0',
-                      closes && 'font-bold',
-                    )}
-                  >
-                    {textOf(column)}
-                  </Text>
-                </View>
-              </Fragment>
-            );
-          })}
+          <LedgerDetails columns={details} textOf={textOf} />
           {link && openRecord && (
             <Button
               small
