@@ -1,7 +1,7 @@
 import { type ErrorCode, Refusal } from '@fam/domain/refusal';
 
 /** `offline`: the server is unreachable or hanging. `device`: the device could not store the change. */
-export type ApiErrorCode = ErrorCode | 'offline' | 'device';
+type ApiErrorCode = ErrorCode | 'offline' | 'device';
 
 export interface Failure {
   code: ApiErrorCode;
