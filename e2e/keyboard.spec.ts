@@ -17,6 +17,11 @@ test('an audit is opened, counted and closed by keyboard alone', async ({ page, 
   await page.setViewportSize({ width: 1280, height: 800 });
   await signInAs('auditor', 'more');
   await expect(app.heading('More')).toBeFocused();
+  await tabTo(app.button('Sign out'));
+  await keyboard.press('Enter');
+  await expect(app.button('Cancel')).toBeFocused();
+  await keyboard.press('Escape');
+  await expect(app.button('Sign out')).toBeFocused();
   await tabTo(app.tab('Reports'), 'Shift+Tab');
   await keyboard.press('ArrowUp');
   await keyboard.press('Enter');

@@ -1,8 +1,8 @@
 import { View } from 'react-native';
 import { Button } from './Button';
 import { useOpenQuestion } from './confirm';
-import { Dialog } from './Dialog';
 import { Text } from './Text';
+import { WebDialog } from './WebDialog';
 
 /** Shows the question of `confirm` in a browser. Mounted once, at the root. */
 export function ConfirmDialog() {
@@ -10,7 +10,7 @@ export function ConfirmDialog() {
   if (!question) return null;
   const { title, message, confirmLabel, cancelLabel = 'Cancel', destructive, answer } = question;
   return (
-    <Dialog label={title} onRequestClose={() => answer(false)} className="justify-center p-5">
+    <WebDialog label={title} onRequestClose={() => answer(false)} className="justify-center p-5">
       <View className="max-h-full w-full max-w-[420px] gap-2 overflow-y-auto rounded-3xl border border-line bg-ground p-6">
         <Text variant="heading" level={2} className="font-black text-[20px] leading-[26px]">
           {title}
@@ -33,6 +33,6 @@ export function ConfirmDialog() {
           />
         </View>
       </View>
-    </Dialog>
+    </WebDialog>
   );
 }

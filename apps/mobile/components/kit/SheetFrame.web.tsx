@@ -1,9 +1,9 @@
 import { useRef } from 'react';
 import { ScrollView, View } from 'react-native';
 import { cn } from './cn';
-import { Dialog } from './Dialog';
 import type { SheetFrameProps } from './SheetFrame';
 import { useWide } from './useWide';
+import { WebDialog } from './WebDialog';
 
 export { Fragment as SheetProvider } from 'react';
 export { TextInput as SheetAwareInput } from 'react-native';
@@ -24,11 +24,11 @@ export function SheetFrame({
 
   // On a touch screen this would raise the keyboard over a sheet that has not been read yet.
   const focusFirstField = () => {
-    if (!matchMedia('(pointer: coarse)').matches)
+    if (!matchMedia('(pointer: coarse)').matches && !panel.current?.contains(document.activeElement))
       panel.current?.querySelector<HTMLElement>('input:enabled, select:enabled, textarea')?.focus();
   };
   return (
-    <Dialog
+    <WebDialog
       label={label}
       onRequestClose={onRequestClose}
       onShow={focusFirstField}
@@ -53,6 +53,6 @@ export function SheetFrame({
         </ScrollView>
         {footer ? <View className="gap-2 border-t border-line px-5 py-3">{footer}</View> : null}
       </View>
-    </Dialog>
+    </WebDialog>
   );
 }

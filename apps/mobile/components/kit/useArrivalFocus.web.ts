@@ -1,8 +1,6 @@
 import { NavigationContext } from '@react-navigation/native';
 import { use, useEffect, useRef } from 'react';
-
-const isShown = (element: Element | null | undefined): element is HTMLElement =>
-  element instanceof HTMLElement && element.offsetParent !== null;
+import { rescueFocus } from './web-focus';
 
 /**
  * A change of screen hides the control that had the focus. It goes to the page's title, or on coming
@@ -16,13 +14,7 @@ export function useArrivalFocus() {
     const root = page.current;
     let last: Element | null = null;
     const remember = () => (last = document.activeElement);
-    const arrive = () =>
-      requestAnimationFrame(() => {
-        if (isShown(document.activeElement) || navigation?.isFocused() === false) return;
-        const title = root?.querySelector('h1');
-        title?.setAttribute('tabindex', '-1');
-        (isShown(last) ? last : title)?.focus({ preventScroll: true });
-      });
+    const arrive = () => navigation?.isFocused() !== false && rescueFocus(last);
     arrive();
     root?.addEventListener('focusin', remember);
     const stopListening = navigation?.addListener('focus', arrive);

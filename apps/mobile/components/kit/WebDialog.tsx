@@ -1,8 +1,9 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useEffect, useState } from 'react';
 import { Modal, View } from 'react-native';
 import { cn } from './cn';
+import { rescueFocus } from './web-focus';
 
-interface DialogProps {
+interface WebDialogProps {
   label: string;
   onRequestClose: () => void;
   onShow?: () => void;
@@ -12,7 +13,10 @@ interface DialogProps {
 }
 
 /** A modal dialog in a browser: it holds the focus and gives it back, and Escape or a click outside closes it. */
-export function Dialog({ label, className, children, ...modal }: DialogProps) {
+export function WebDialog({ label, className, children, ...modal }: WebDialogProps) {
+  // The library misses an opener that was busy meanwhile, or that lost the focus to a field at once.
+  const [opener] = useState(() => document.activeElement);
+  useEffect(() => () => rescueFocus(opener), [opener]);
   return (
     // The library takes the role from a dialog that lies under another, but leaves it marked as modal.
     <Modal {...modal} transparent aria-label={label} accessibilityRole={'dialog' as never}>
