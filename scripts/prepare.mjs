@@ -1,7 +1,7 @@
 // npm runs this after an install in a checkout, before `npm pack`, and when installing from a git URL.
 import { existsSync } from 'node:fs';
 import { basename } from 'node:path';
-import { buildServer, buildWeb, install, ROOT } from './checkout.mjs';
+import { buildDriver, buildServer, buildWeb, install, ROOT } from './checkout.mjs';
 
 const { npm_command: command = '', npm_config_global: global, FAM_INSTALL_ONLY } = process.env;
 
@@ -17,11 +17,8 @@ if (fromGit && global === 'true') {
 }
 
 if (!FAM_INSTALL_ONLY) {
-  install({
-    // Installing a checkout by its path links it, and fetches nothing into it.
-    justInstalled: ['ci', 'install'].includes(command) && existsSync('node_modules/esbuild'),
-    toPack: fromGit || command === 'pack',
-  });
-  buildServer();
-  buildWeb();
+  // Installing a checkout by its path links it, and fetches nothing into it.
+  await install({ justInstalled: ['ci', 'install'].includes(command) && existsSync('node_modules/esbuild') });
+  const toPack = fromGit || command === 'pack';
+  await Promise.all([!toPack && buildDriver(), buildServer(), buildWeb()]);
 }

@@ -1,8 +1,7 @@
-// Every check, in turn. All of them run even after a failure, so that one run shows everything.
-import { spawnSync } from 'node:child_process';
-import { buildServer, buildWeb, install, ROOT } from './checkout.mjs';
+// Every check. All of them run even after a failure, so that one run shows everything.
+import { buildDriver, buildServer, buildWeb, install, shell } from './checkout.mjs';
 
-install();
+await install();
 (await import('tsx/esm/api')).register();
 const load = (/** @type {string} */ path) => import(new URL(`../${path}`, import.meta.url).href);
 const hasChromium = Boolean((await load('e2e/support/chromium.ts')).findChromium());
@@ -17,21 +16,28 @@ if (process.env.CI && skipped.length > 0) {
   process.exit(1);
 }
 
-buildServer();
-buildWeb();
+/** @type {string[]} */
+const failed = [];
 
-const failed = [
-  'npx eslint .',
-  'npx tsc -p .',
-  'npx tsc -p apps/mobile',
-  'npx vitest run',
-  'npm test -w @fam/mobile',
-  'npm run export:native -w @fam/mobile',
-  ...(hasChromium ? [`npx playwright test --retries=${process.env.CI ? 1 : 0}`] : []),
-].filter((command) => {
-  console.log(`\n> ${command}`);
-  return spawnSync(command, { cwd: ROOT, shell: true, stdio: 'inherit' }).status !== 0;
-});
+/** Runs commands one after another. Each prints its output when it ends, since others run beside it. */
+async function check(/** @type {string[]} */ ...commands) {
+  for (const command of commands) {
+    const start = Date.now();
+    const { passed, output } = await shell(command);
+    if (!passed) failed.push(command);
+    console.log(`\n> ${command} (${Math.round((Date.now() - start) / 1000)} s)\n${output}`);
+  }
+}
+
+console.log('Running every check, which takes about ten minutes.');
+const built = Promise.all([buildDriver(), buildServer(), buildWeb()]);
+await Promise.all([
+  check('npx prettier --check .', 'npx eslint .', 'npx tsc -p .', 'npx tsc -p apps/mobile')
+    .then(() => built)
+    .then(() => check('npm run export:native -w @fam/mobile', 'npm test -w @fam/mobile')),
+  built.then(() => check('npx vitest run')),
+  hasChromium && built.then(() => check(`npx playwright test --retries=${process.env.CI ? 1 : 0}`)),
+]);
 
 for (const suite of skipped) console.log(`Skipped ${suite}.`);
 for (const command of failed) console.error(`Failed: ${command}`);

@@ -9,9 +9,9 @@ import { toAsset } from '../assets/rows';
 import { among } from '../db/engine';
 import { decodeCursor, encodeCursor, toPage } from '../http/paging';
 import type { Scope } from '../scope';
-import type { Direction, Position, SortedRows } from './memory/sorted-rows';
+import type { Position } from './memory/sorted-rows';
 import { indexesOf, openRegister } from './open-register';
-import { type Register, select, selectAmong } from './selection';
+import { selectFirst } from './selection';
 
 interface Paging {
   sort: Sort;
@@ -44,32 +44,15 @@ async function pageByTag({ db, org, books }: Scope, { sort, limit, after }: Pagi
   );
 }
 
-/** So many rows are tried one by one, for each row of the page, before the whole register is sifted. */
-const TRIES_PER_ROW = 40;
-const MOST_TRIES = 4_000;
-
-/** A filter that many assets match fills its page from the next few rows in order, at any size of register. */
-async function firstMatches(
-  register: Register,
-  filter: AssetFilter,
-  sorted: SortedRows,
-  count: number,
-  direction: Direction,
-) {
-  const tries = Math.min(count * TRIES_PER_ROW, MOST_TRIES);
-  const next = sorted.take(register.live, tries, direction);
-  const matches = selectAmong(register, filter, next, count);
-  if (matches.length === count || next.length < tries) return matches;
-  return [...sorted.take(await select(register, filter), count, direction)];
-}
-
 async function pageFromIndex(scope: Scope, { sort, limit, after }: Paging, filter: AssetFilter) {
   const { db, books } = scope;
   const { key, descending } = parseSort(sort);
   const register = await openRegister(scope, filter);
   const { rows } = register;
   const sorted = await register.sortedBy(key);
-  const found = await firstMatches(register, filter, sorted, limit + 1, { descending, after });
+  const found = await selectFirst(register, filter, limit + 1, (marks, count) =>
+    sorted.take(marks, count, { descending, after }),
+  );
   const page = found.slice(0, limit).map((row) => ({ row, id: rows.ids.get(row) }));
 
   // The ids come from this organization's index. Naming it here too would tempt the planner into a scan.

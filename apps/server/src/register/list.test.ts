@@ -6,6 +6,7 @@ import { LIST_ASSETS, LIST_CASES, LIST_REFERENCES } from '@fam/domain/testing/li
 import { beforeAll, describe, expect, test } from 'vitest';
 import type { Company } from '../testing/company';
 import { describeServer } from '../testing/engines';
+import { importMany } from './testing/import-many';
 import { allPages } from './testing/pages';
 
 describeServer('the asset list', (server) => {
@@ -56,6 +57,21 @@ describeServer('the asset list', (server) => {
           body: { field: 'cursor' },
         });
     });
+  });
+
+  test('finds matches that lie far down the order, whichever kind of condition picks them', async () => {
+    const company = await server.company();
+    await importMany(company, 300);
+    const tagsOf = async (query) =>
+      (await allPages(company.viewer, listAssets, { ...query, limit: 1 })).map(({ tag }) => tag);
+    expect(await tagsOf({ q: 'thing 299' })).toEqual(['T-00299']);
+    expect(await tagsOf({ q: '00 2 9' })).toEqual(
+      Array.from({ length: 300 }, (_, n) => `T-${String(n).padStart(5, '0')}`).filter(
+        (tag) => tag.includes('2') && tag.includes('9'),
+      ),
+    );
+    expect(await tagsOf({ tag: 't-00298', sort: 'cost' })).toEqual(['T-00298']);
+    expect(await tagsOf({ q: 'ø' })).toEqual([]);
   });
 
   test('shows each write at once', async () => {

@@ -6,10 +6,11 @@ import type { TextColumn } from './memory/text-column';
 /** Clears the marks of the rows in a range that fail one condition. */
 export type Sieve = (marks: Uint8Array, from: number, to: number) => void;
 
+/** Zero alone has 32 leading zeros. A branch would be mispredicted too often. */
 export const keepEqual =
   (column: Uint8Array | Int32Array, value: number): Sieve =>
   (marks, from, to) => {
-    for (let row = from; row < to; row++) marks[row]! &= column[row] === value ? 1 : 0;
+    for (let row = from; row < to; row++) marks[row]! &= Math.clz32(column[row]! ^ value) >> 5;
   };
 
 export const keepIf =
@@ -17,6 +18,11 @@ export const keepIf =
   (marks, from, to) => {
     for (let row = from; row < to; row++) if (marks[row] === 1 && !test(row)) marks[row] = 0;
   };
+
+export function keepContaining(texts: TextColumn, word: string): Sieve {
+  const bytes = Buffer.from(word);
+  return keepIf((row) => texts.contains(row, bytes));
+}
 
 export function keepEqualText(texts: TextColumn, text: string): Sieve {
   const bytes = Buffer.from(text);

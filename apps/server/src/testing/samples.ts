@@ -83,7 +83,7 @@ export async function sampleOf(
 
   const newEntry = async (create: Endpoint) => (await admin.call(create, { body: { name: unique() } })).id;
   const fixed: Record<string, unknown> = {
-    purchaseDate: '2024-01-15',
+    purchaseDate: addDays(yesterday, -400),
     closedThrough: '2020-01-01',
     cost: '12000',
     salvageValue: '0',
@@ -91,7 +91,7 @@ export async function sampleOf(
     actualCost: '90',
     recoveredAmount: '10',
     reading: '10',
-    usefulLifeMonths: 600,
+    usefulLifeMonths: 24,
     defaultLifeMonths: 60,
     intervalDays: 30,
     fiscalStartMonth: 1,

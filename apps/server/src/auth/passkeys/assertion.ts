@@ -1,17 +1,14 @@
 import type { Account } from '@fam/domain/api/auth';
 import type * as api from '@fam/domain/api/passkeys';
 import { Refusal } from '@fam/domain/refusal';
-import {
-  type AuthenticationResponseJSON,
-  generateAuthenticationOptions,
-  verifyAuthenticationResponse,
-} from '@simplewebauthn/server';
+import type { AuthenticationResponseJSON } from '@simplewebauthn/server';
 import type { Input } from '../../http/route';
 import type { Services } from '../../services';
 import { publicUrlOf } from '../public-url';
-import { CEREMONY_MS, expectationsOf, rejected, rememberChallenge } from './ceremony';
+import { loadWebAuthn, CEREMONY_MS, expectationsOf, rejected, rememberChallenge } from './ceremony';
 
 export async function beginAssertion(services: Services, { request }: Input<typeof api.beginAssertion>) {
+  const { generateAuthenticationOptions } = await loadWebAuthn();
   const options = await generateAuthenticationOptions({
     rpID: publicUrlOf(services.settings, request).hostname,
     userVerification: 'required',
@@ -37,6 +34,7 @@ export async function verifyAssertion(
   if (!passkey)
     throw new Refusal('code_refused', 'This passkey is not registered here. Sign in with a code instead.');
 
+  const { verifyAuthenticationResponse } = await loadWebAuthn();
   const result = await verifyAuthenticationResponse({
     response: body.credential as unknown as AuthenticationResponseJSON,
     credential: {

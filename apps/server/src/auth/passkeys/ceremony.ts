@@ -49,3 +49,6 @@ export const rejected = (request: FastifyRequest) => (error: unknown) => {
   request.log.info({ reason: String(error).slice(0, 300) }, 'passkey rejected');
   return undefined;
 };
+
+/** On first use, as it would take a quarter of the server's start. */
+export const loadWebAuthn = () => import('@simplewebauthn/server');

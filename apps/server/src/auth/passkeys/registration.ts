@@ -1,16 +1,12 @@
 import type * as api from '@fam/domain/api/passkeys';
 import { Refusal } from '@fam/domain/refusal';
-import {
-  generateRegistrationOptions,
-  type RegistrationResponseJSON,
-  verifyRegistrationResponse,
-} from '@simplewebauthn/server';
+import type { RegistrationResponseJSON } from '@simplewebauthn/server';
 import type { Input } from '../../http/route';
 import { newId } from '../../ids';
 import type { Services } from '../../services';
 import type { SignedInUser } from '../guard';
 import { publicUrlOf } from '../public-url';
-import { CEREMONY_MS, expectationsOf, rejected, rememberChallenge } from './ceremony';
+import { loadWebAuthn, CEREMONY_MS, expectationsOf, rejected, rememberChallenge } from './ceremony';
 
 interface Caller {
   services: Services;
@@ -31,6 +27,7 @@ export async function beginRegistration(caller: Caller, { request }: Input<typeo
   const existing = await passkeysOf(caller).select('credentialId as id').execute();
   if (existing.length >= MOST_PER_USER)
     throw new Refusal('invalid', `An account can have ${MOST_PER_USER} passkeys. Remove one first.`);
+  const { generateRegistrationOptions } = await loadWebAuthn();
   const options = await generateRegistrationOptions({
     rpName: 'Fixed Assets',
     rpID: publicUrlOf(services.settings, request).hostname,
@@ -50,6 +47,7 @@ export async function registerPasskey(
   { services, user }: Caller,
   { body, request }: Input<typeof api.registerPasskey>,
 ): Promise<api.Passkey> {
+  const { verifyRegistrationResponse } = await loadWebAuthn();
   const result = await verifyRegistrationResponse({
     response: body.credential as unknown as RegistrationResponseJSON,
     ...expectationsOf(services, request, user.id),

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { parseSort, searchText, sortKeysOf, SORTS } from '@fam/domain/register/keys';
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
+import { keepContaining } from '../sieves';
 import { AssetRows } from './asset-rows';
 import { inSlices } from './slices';
 import { SortedRows } from './sorted-rows';
@@ -76,7 +77,8 @@ describe('the columns of the index', () => {
     async (text) => {
       const marks = Uint8Array.from(assets, (_, row) => Number(row % 5 !== 0));
       const { searchTexts } = filled();
-      await inSlices(COUNT, (from, to) => searchTexts.keepContaining(text)(marks, from, to));
+      await inSlices(COUNT, (from, to) => searchTexts.keepLikely(text)(marks, from, to));
+      keepContaining(searchTexts, text)(marks, 0, COUNT);
       expect([...marks]).toEqual(
         assets.map((asset, row) => Number(row % 5 !== 0 && searchText(asset).includes(text))),
       );

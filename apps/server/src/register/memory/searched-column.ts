@@ -22,16 +22,14 @@ export class SearchedColumn extends TextColumn {
     [this.pairs.of.low[row], this.pairs.of.high[row]] = pairBits(text);
   }
 
-  /** Gives the function that clears the mark of each row in a range whose text lacks `word`. */
-  keepContaining(word: string): (marks: Uint8Array, from: number, to: number) => void {
+  /** Gives a function that clears, in a range of rows, the marks of most that lack `word`, and of none that hold it. */
+  keepLikely(word: string): (marks: Uint8Array, from: number, to: number) => void {
     const [wordLow, wordHigh] = pairBits(word);
-    const bytes = Buffer.from(word);
     return (marks, from, to) => {
       const { low, high } = this.pairs.of;
-      for (let row = from; row < to; row++) {
-        const lacking = (wordLow & ~low[row]!) | (wordHigh & ~high[row]!);
-        if (lacking !== 0 || (marks[row] === 1 && !this.contains(row, bytes))) marks[row] = 0;
-      }
+      // Zero alone has 32 leading zeros. A branch here would be mispredicted too often.
+      for (let row = from; row < to; row++)
+        marks[row]! &= Math.clz32((wordLow & ~low[row]!) | (wordHigh & ~high[row]!)) >> 5;
     };
   }
 

@@ -6,7 +6,7 @@ import { Columns } from './columns';
 /** A place in an order that outlasts the row it was read from: the sort's key, then the tag key. */
 export type Position = readonly [key: string | number, tagKey: string];
 
-export interface Direction {
+interface Direction {
   descending?: boolean;
   after?: Position;
 }
