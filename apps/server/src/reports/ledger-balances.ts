@@ -1,6 +1,6 @@
-import { addDays, type Day, monthEnd } from '@fam/domain/day';
+import { addMonths, type Day, monthEnd } from '@fam/domain/day';
 import { type Balance, balancesOf, flowsFrom } from '@fam/domain/reports/balances';
-import type { Period } from '@fam/domain/reports/periods';
+import { type Period, periodEnds } from '@fam/domain/reports/periods';
 import { MOVEMENT_KINDS, type MovementKind } from '@fam/domain/value/movements';
 import { sql } from 'kysely';
 import type { Scope } from '../scope';
@@ -19,16 +19,39 @@ const IS_DAY = sql.raw(`"dayOfMonth" in (${Array.from({ length: 31 }, (_, at) =>
 
 const dayZero = (day: Day) => `${day.slice(0, 8)}00`;
 
+function balancesFrom(rows: Sums[], ends: Day[]): Balance[] {
+  const flows = ends.map(() => flowsFrom(() => 0n));
+  const post = (at: number, sums: Sums, sign: bigint) => {
+    const into = flows[at];
+    if (into) for (const kind of MOVEMENT_KINDS) into[kind] += sign * BigInt(sums[kind] ?? 0);
+  };
+  // A month goes whole to the period that holds its last day, which then gives up the days before it began.
+  for (const sums of rows) {
+    const cut = ends.indexOf(sums.day);
+    if (cut >= 0) {
+      post(cut, sums, 1n);
+      post(cut + 1, sums, -1n);
+    } else if (sums.day === dayZero(sums.day)) {
+      const last = monthEnd(sums.day);
+      const holder = ends.findIndex((end) => end >= last);
+      post(holder, sums, 1n);
+    }
+  }
+  return balancesOf(flows).slice(1);
+}
+
 /**
- * The whole organization's balances over consecutive periods. It reads a row for each month, so costs the
- * same for any number of assets, and does so in one statement, so no write can fall between parts.
+ * The whole organization's balances over each run of consecutive periods. It reads a row for each month, so
+ * costs the same for any number of assets, and does so in one statement, so no write can fall between parts.
  */
-export async function ledgerBalances({ db, org }: Source, periods: readonly Period[]): Promise<Balance[]> {
-  const ends = [addDays(periods[0]!.from, -1), ...periods.map(({ to }) => to)];
-  const first = dayZero(ends[0]!);
+export async function ledgerBalances({ db, org }: Source, runs: Period[][]): Promise<Balance[][]> {
+  const endsOfRuns = runs.map(periodEnds);
+  const ends = [...new Set(endsOfRuns.flat())].sort();
+  // All earlier months are summed, and counted as the month before the first.
+  const [first, before] = [dayZero(ends[0]!), dayZero(addMonths(ends[0]!, -1))];
   const ledger = sql`from ledger where "orgId" = ${org.id}`;
   const parts = [
-    sql`select '' as day, ${SUMS} ${ledger} and ${IS_MONTH} and day < ${first}`,
+    sql`select ${before} as day, ${SUMS} ${ledger} and ${IS_MONTH} and day < ${first}`,
     sql`select day, ${SUMS} ${ledger} and ${IS_MONTH} and day between ${first} and ${ends.at(-1)} group by day`,
     ...ends
       .filter((end) => end !== monthEnd(end))
@@ -38,22 +61,7 @@ export async function ledgerBalances({ db, org }: Source, periods: readonly Peri
       ),
   ];
   const { rows } = await sql<Sums>`${sql.join(parts, sql` union all `)}`.execute(db);
-
-  const flows = ends.map(() => flowsFrom(() => 0n));
-  const post = (at: number, sums: Sums, sign: bigint) => {
-    const into = flows[at];
-    if (into) for (const kind of MOVEMENT_KINDS) into[kind] += sign * BigInt(sums[kind] ?? 0);
-  };
-  for (const sums of rows) {
-    const cut = ends.indexOf(sums.day);
-    // A month goes whole to the period that holds its last day, which then gives up the days before it began.
-    if (cut < 0) post(sums.day ? ends.findIndex((end) => end >= monthEnd(sums.day)) : 0, sums, 1n);
-    else {
-      post(cut, sums, 1n);
-      post(cut + 1, sums, -1n);
-    }
-  }
-  return balancesOf(flows).slice(1);
+  return endsOfRuns.map((endsOfRun) => balancesFrom(rows, endsOfRun));
 }
 
 /** A day whose assets were all deleted or re-dated keeps a row of zeros, which does not count. */

@@ -1,8 +1,8 @@
 import type { Scope } from '@fam/domain/api/register';
-import { addDays, pack, type PackedDay } from '@fam/domain/day';
+import { pack, type PackedDay } from '@fam/domain/day';
 import { Sum } from '@fam/domain/money';
 import { type Balance, balancesOf, type Flows, flowsFrom } from '@fam/domain/reports/balances';
-import type { Period } from '@fam/domain/reports/periods';
+import { type Period, periodEnds } from '@fam/domain/reports/periods';
 import type { AssetRows } from '../register/memory/asset-rows';
 import { allowedPlaces, eachMarked, type Register, select, selectPlaced } from '../register/selection';
 import { type AllowedPlaces, markOfPlace } from '../register/sieves';
@@ -69,13 +69,10 @@ const emptyFlows = (periods: readonly Period[]) => periods.map(() => flowsFrom((
 const rolled = (periods: readonly Flows<Sum>[]) =>
   balancesOf(periods.map((sums) => flowsFrom((kind) => sums[kind].total)));
 
-const endsOf = (periods: readonly Period[]) =>
-  [addDays(periods[0]!.from, -1), ...periods.map(({ to }) => to)].map(pack);
-
 /** A scope's balances over consecutive periods. Each period has the assets that lay in the scope on its own last day. */
 export async function scannedBalances(register: Register, scope: Scope, periods: readonly Period[]) {
   const { rows } = register;
-  const ends = endsOf(periods);
+  const ends = periodEnds(periods).map(pack);
   const flows = emptyFlows(periods);
   const places = allowedPlaces(register, scope);
   await eachMarked(await select(register, { categoryId: scope.categoryId }), (row) => {
@@ -95,7 +92,7 @@ export async function scannedBalances(register: Register, scope: Scope, periods:
 export async function balancesByCategory(register: Register, scope: Scope, periods: readonly Period[]) {
   const { rows } = register;
   const { category } = rows.assets.of;
-  const ends = endsOf(periods);
+  const ends = periodEnds(periods).map(pack);
   const flows: Flows<Sum>[][] = [];
   await eachMarked(await selectPlaced(register, scope, periods.at(-1)!.to), (row) =>
     addFlows(rows, row, ends, null, (flows[category[row]!] ??= emptyFlows(periods))),

@@ -38,8 +38,10 @@ export async function summary(
 ): Promise<Summary> {
   const { currency, today } = caller.books;
   const register = isScoped(scope) ? await openRegister(caller, scope) : null;
-  const balancesOver = (periods: Period[]) =>
-    register ? scannedBalances(register, scope, periods) : ledgerBalances(caller, periods);
+  const balancesOver = (...runs: Period[][]) =>
+    register
+      ? Promise.all(runs.map((run) => scannedBalances(register, scope, run)))
+      : ledgerBalances(caller, runs);
 
   const first = await firstPurchaseDate(caller);
   const length = months === 'all' ? monthsSince(first, asOf) : months;
@@ -54,10 +56,8 @@ export async function summary(
       await (register ? scopedWork(caller, register, scope, day) : wholeWork(caller, day)),
       currency,
     );
-  const [balances, balancesAhead, [earlierBalance], work, earlierWork] = await Promise.all([
-    balancesOver(past),
-    balancesOver(ahead),
-    balancesOver([{ from: earlier, to: earlier }]),
+  const [[balances = [], balancesAhead = [], [earlierBalance] = []], work, earlierWork] = await Promise.all([
+    balancesOver(past, ahead, [{ from: earlier, to: earlier }]),
     workOn(asOf),
     workOn(earlier),
   ]);

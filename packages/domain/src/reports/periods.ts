@@ -45,6 +45,12 @@ export const monthsOf = ({ from, to }: Period): Period[] =>
     return { from: start < from ? from : start, to: end > to ? to : end };
   });
 
+/** The last day of each of some consecutive periods, after the day before the first. */
+export const periodEnds = (periods: readonly Period[]): Day[] => [
+  addDays(periods[0]!.from, -1),
+  ...periods.map(({ to }) => to),
+];
+
 /** The same day a year before. A month end stays one, so that February compares with all of February. */
 export function yearBefore(day: Day): Day {
   const earlier = addMonths(day, -12);

@@ -38,12 +38,14 @@ export async function createWorkTables(ddl: Ddl) {
     cost bigint,
     "conditionAfter" text,
     notes text not null)`);
-  await ddl(`create table "taskDays" (
+  const taskDays = `create table "taskDays" (
     "orgId" KEY not null,
     day KEY not null,
     overdue bigint not null,
     cost bigint not null,
-    primary key ("orgId", day))`);
+    primary key ("orgId", day))`;
+  await ddl(`${taskDays} without rowid`, 'sqlite');
+  await ddl(taskDays, 'postgres');
 
   await ddl(`create index "plansByAsset" on plans ("assetId", id)`);
   await ddl(`create index "serviceOrdersByAsset" on "serviceOrders" ("assetId")`);
