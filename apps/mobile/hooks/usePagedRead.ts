@@ -4,6 +4,7 @@ import type { ApiError } from '@/lib/api/errors';
 import type { Input } from '@/lib/api/http';
 import { keepFirstPage, readKey } from '@/lib/api/query-client';
 import { viewFor } from '@/lib/sync/views/registry';
+import { useOnScreen } from './useOnScreen';
 import { type AnsweredPage, fetchPage, savedAtOf, useOverlay, withdraws } from './useOverlay';
 import type { ReadOptions, ReadState } from './useRead';
 
@@ -54,7 +55,7 @@ export function usePagedRead<E extends Endpoint>(
             : (page) => client.setQueryData(queryKey, { pages: [page], pageParams: [{}] }, { updatedAt: 0 }),
         },
       ),
-    meta: { followed: viewFor(endpoint)?.isFollowed?.(asked.query ?? {}) },
+    meta: { isOnScreen: useOnScreen(queryKey), followed: viewFor(endpoint)?.isFollowed?.(asked.query ?? {}) },
     initialPageParam: {},
     getNextPageParam({ reply }) {
       const page = reply as Partial<Page<unknown>> | null;

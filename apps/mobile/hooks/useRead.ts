@@ -4,6 +4,7 @@ import { ApiError } from '@/lib/api/errors';
 import type { Input } from '@/lib/api/http';
 import { readKey } from '@/lib/api/query-client';
 import { viewFor } from '@/lib/sync/views/registry';
+import { useOnScreen } from './useOnScreen';
 import { type AnsweredPage, fetchPage, savedAtOf, useOverlay, withdraws } from './useOverlay';
 
 export interface ReadOptions {
@@ -37,9 +38,11 @@ export function useRead<E extends Endpoint>(
   input: InputOf<E>,
   { enabled, keepPrevious }: ReadOptions = {},
 ): Read<ReplyOf<E>> {
+  const queryKey = readKey('read', endpoint, input as Input);
   const query = useQuery<AnsweredPage, ApiError>({
-    queryKey: readKey('read', endpoint, input as Input),
-    queryFn: ({ client, queryKey, signal }) =>
+    queryKey,
+    meta: { isOnScreen: useOnScreen(queryKey) },
+    queryFn: ({ client, signal }) =>
       fetchPage(endpoint, input as Input, {
         signal,
         meanwhile: client.getQueryData(queryKey)

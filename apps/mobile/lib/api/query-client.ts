@@ -35,18 +35,38 @@ function askedAt({ state }: Query): number {
   return data?.asOf ?? data?.pages?.[0]?.asOf ?? 0;
 }
 
-/** Fetches again what is on screen and marks the rest as stale, if it was asked for before a moment. */
+const isOnScreen = ({ observers }: Query) =>
+  observers.some(({ options }) => (options.meta?.isOnScreen as (() => boolean) | undefined)?.() ?? true);
+
+/** Marks answers as stale, and fetches those on screen. One on its way is restarted too, or it would pass for fresh. */
+function refresh(predicate: (query: Query) => boolean): Promise<void> {
+  void queryClient.invalidateQueries({ predicate, refetchType: 'none' });
+  return queryClient.refetchQueries({
+    type: 'active',
+    predicate: (query) => predicate(query) && (isOnScreen(query) || query.state.fetchStatus !== 'idle'),
+  });
+}
+
+/** Fetches an answer that went stale while its screen was hidden. */
+export const catchUp = (queryKey: readonly unknown[]) =>
+  queryClient.refetchQueries({
+    queryKey,
+    exact: true,
+    type: 'active',
+    fetchStatus: 'idle',
+    predicate: ({ state }) => state.isInvalidated,
+  });
+
+/** Refreshes every answer that was asked for before a moment. */
 export function refreshReads(before = Infinity): Promise<void> {
   for (const query of queryClient.getQueryCache().findAll({ type: 'inactive', predicate: isLongList }))
     keepFirstPage(query.queryKey);
   const isBehind = (query: Query) =>
     before === Infinity || (askedAt(query) < before && query.state.fetchStatus === 'idle');
-  return queryClient.invalidateQueries({
-    predicate: (query) => isRead(query) && !isPatched(query) && isBehind(query),
-  });
+  return refresh((query) => isRead(query) && !isPatched(query) && isBehind(query));
 }
 
-export const refreshPatchedLists = () => queryClient.invalidateQueries({ predicate: isPatched });
+export const refreshPatchedLists = () => refresh(isPatched);
 
 /** For a change of user or organization: nothing that one read may show to the next. */
 export const forgetReads = () => queryClient.clear();
