@@ -5,16 +5,19 @@ export const releases = createStore(() => ({ ready: false }));
 
 const CHECK_EVERY_MS = 15 * 60_000;
 
-/** Installs the service worker that keeps the app's files for offline use, and notices when it has newer ones. */
+// Metro's development server has no service worker, and neither has a page served without TLS.
+const workers = !__DEV__ && 'serviceWorker' in navigator ? navigator.serviceWorker : undefined;
+
+// From the very start, since the browser's own check can install a release before the first screen is drawn.
+let controlled = Boolean(workers?.controller);
+workers?.addEventListener('controllerchange', () => {
+  releases.setState({ ready: controlled });
+  controlled = true;
+});
+
+/** Installs the service worker that keeps the app's files for offline use, and looks for newer ones. */
 export function watchReleases(): void {
-  // Metro's development server has no service worker, and neither has a page served without TLS.
-  if (__DEV__ || !('serviceWorker' in navigator)) return;
-  const workers = navigator.serviceWorker;
-  let controlled = workers.controller !== null;
-  workers.addEventListener('controllerchange', () => {
-    releases.setState({ ready: controlled });
-    controlled = true;
-  });
+  if (!workers) return;
   // A failed check leaves the installed release running, and the next one tries again.
   const check = () =>
     void whenIdle()
