@@ -18,8 +18,9 @@ export function MoreSheet({ asset, onClose }: { asset: Asset; onClose: () => voi
   const { printAsset } = usePrintLabels();
   const hasHistory = useTimeline(asset.id).items.some(({ type }) => type !== 'asset.created');
   const obstacle =
-    deletionProblems(asset, books)[0]?.message ??
-    (hasHistory ? 'It has a history: dispose of it instead' : null);
+    hasHistory && asset.status !== 'disposed'
+      ? 'It has a history: dispose of it instead'
+      : deletionProblems(asset, books)[0]?.message;
 
   const remove = async () => {
     const agreed = await confirm({
@@ -51,7 +52,7 @@ export function MoreSheet({ asset, onClose }: { asset: Asset; onClose: () => voi
           <ListRow
             icon="document-text-outline"
             title="Record sheet"
-            description="Its particulars and schedule, as PDF or CSV"
+            description="Its particulars and schedule"
             onPress={closeAnd(() =>
               navigation.navigate('Report', { kind: 'asset-sheet', assetId: asset.id }),
             )}

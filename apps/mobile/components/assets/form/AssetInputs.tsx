@@ -7,7 +7,6 @@ import { MoneyField } from '@/components/kit/form/MoneyField';
 import { SelectField } from '@/components/kit/form/SelectField';
 import { TextField } from '@/components/kit/form/TextField';
 import { Grid } from '@/components/kit/Grid';
-import { Notice } from '@/components/kit/Notice';
 import { optionsOf } from '@/components/kit/options';
 import { Text } from '@/components/kit/Text';
 import { ReferenceField } from '@/components/references/ReferenceField';
@@ -16,7 +15,8 @@ import { FieldPairs } from '../FieldPairs';
 import { Fold } from './Fold';
 import { TagField } from './TagField';
 import { UsefulLife } from './UsefulLife';
-import { type AssetForm, boughtInClosedBooks } from './values';
+import { ValueNotice } from './ValueNotice';
+import type { AssetForm } from './values';
 
 const CONDITIONS = optionsOf(CONDITION_LABELS);
 const METERS = optionsOf({ none: 'Not metered', hours: 'Hours', km: 'Kilometres', cycles: 'Cycles' });
@@ -39,12 +39,10 @@ interface AssetInputsProps {
 /** The fields that adding and editing share. */
 export function AssetInputs({ form, assetId, asset, preview }: AssetInputsProps) {
   const { control } = form;
-  const { books } = useOrganization();
-  const { currency, today } = books;
-  const [frozen] = asset ? frozenValueProblems(asset) : [];
+  const { currency, today } = useOrganization().books;
   const place = asset &&
     movesOnlyByTransfer(asset) && { disabled: true, hint: 'This now changes only by a transfer.' };
-  const disabled = frozen !== undefined;
+  const disabled = asset !== undefined && frozenValueProblems(asset).length > 0;
   const metered = asset !== undefined && asset.lastUsageReading !== null;
 
   return (
@@ -60,13 +58,7 @@ export function AssetInputs({ form, assetId, asset, preview }: AssetInputsProps)
       </Grid>
 
       <Heading>Value</Heading>
-      {frozen && <Notice message={frozen.message} />}
-      {!frozen && asset && boughtInClosedBooks(asset, books) && (
-        <Notice
-          icon="lock-closed"
-          message="It was bought in a period whose books are closed. To change its value from now on, use Revise on its record."
-        />
-      )}
+      {asset && <ValueNotice asset={asset} />}
       <FieldPairs>
         <MoneyField
           control={control}

@@ -31,7 +31,7 @@ export function UsefulLife({ form, followsCategory, disabled }: UsefulLifeProps)
       label="Useful life"
       required
       disabled={disabled}
-      hint={usual !== undefined && life === usual ? 'From the category.' : undefined}
+      hint={followsCategory && usual !== undefined && life === usual ? 'From the category.' : undefined}
     />
   );
 }

@@ -17,7 +17,9 @@ interface FileButtonsProps {
   table: ReportTable;
 }
 
-export function FileButtons({ kind, query, table }: FileButtonsProps) {
+export function FileButtons({ kind, query: asked, table }: FileButtonsProps) {
+  // A default period is spelled out, so that the file's name gives both of its ends.
+  const query = { from: table.period.from ?? undefined, ...asked };
   const { openPdf, saveCsv, savingCsv } = useReportFiles();
   const wide = useWide();
   const [choosing, setChoosing] = useState(false);
