@@ -1,10 +1,12 @@
 import {
+  type Approval,
   type Asking,
   type AssetRequest,
   decidedProblems,
   type RequestQuery,
   requesterProblems,
   selfApprovalProblems,
+  unseenEditProblems,
   withRequestRejected,
 } from '@fam/domain/approvals/requests';
 import type { Asset } from '@fam/domain/assets/asset';
@@ -63,7 +65,12 @@ export async function loadOwnRequest<T extends Table>(write: Write, table: T, id
   const pending = (await findOwned(write, table, id)) as Tables[T];
   refuseAny([...decidedProblems(pending), ...requesterProblems(pending, write.member.id)]);
   const asset = withRequestRejected(await loadAsset(write, pending.assetId));
-  const asking: Asking = { id, memberId: pending.requestedBy, at: pending.requestedAt };
+  const asking: Asking = {
+    id,
+    memberId: pending.requestedBy,
+    at: pending.requestedAt,
+    version: pending.version,
+  };
   const row: RequestRow<T> = { ...pending, assetTag: asset.tag, assetName: asset.name };
   return { row, asset, asking };
 }
@@ -74,9 +81,10 @@ export async function decideRequest<T extends Table>(
   table: T,
   id: string,
   status: Verdict,
+  seen: Approval = {},
 ): Promise<{ row: RequestRow<T>; asset: Asset }> {
   const pending = (await findOwned(write, table, id)) as Tables[T];
-  refuseAny(decidedProblems(pending));
+  refuseAny([...decidedProblems(pending), ...unseenEditProblems(pending, seen)]);
   if (status === 'approved')
     refuseAny(selfApprovalProblems(pending, write.member.id, await readMembers(write)));
 

@@ -1,6 +1,6 @@
 import { isDeepStrictEqual } from 'node:util';
 import type { EventType } from '@fam/domain/activity/events';
-import { withRequestRejected } from '@fam/domain/approvals/requests';
+import { type Approval, withRequestRejected } from '@fam/domain/approvals/requests';
 import { closedBooksProblems } from '@fam/domain/books';
 import {
   type Disposal,
@@ -74,14 +74,15 @@ export async function editDisposal(write: Write, id: string, edit: DisposalEdit)
   refuseAny(disposalProblems(asset, fields, write.books));
   const disposal = requestedDisposal(asset, fields, asking, currency);
   if (isDeepStrictEqual(disposal, pending)) return disposal;
+  disposal.version++;
   const changed = { ...rowOf(write, disposal), seq: row.seq };
   await write.db.updateTable('disposals').set(changed).where('id', '=', id).execute();
   record(write, 'disposal.edited', disposal);
   return disposal;
 }
 
-export async function approveDisposal(write: Write, id: string): Promise<Disposal> {
-  const { row, asset } = await decideRequest(write, 'disposals', id, 'approved');
+export async function approveDisposal(write: Write, id: string, seen: Approval): Promise<Disposal> {
+  const { row, asset } = await decideRequest(write, 'disposals', id, 'approved', seen);
   const disposal = toDisposal(row, write.books.currency);
   // The books may have closed since the request.
   refuseAny(closedBooksProblems('date', disposal.date, write.books));

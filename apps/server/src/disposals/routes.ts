@@ -9,6 +9,6 @@ export const disposalRoutes = [
     listRequests(scope, 'disposals', query, (row) => toDisposal(row, scope.books.currency)),
   ),
   writeRoute(api.editDisposal, (write, { params, body }) => editDisposal(write, params.id, body)),
-  writeRoute(api.approveDisposal, (write, { params }) => approveDisposal(write, params.id)),
+  writeRoute(api.approveDisposal, (write, { params, body }) => approveDisposal(write, params.id, body)),
   writeRoute(api.rejectDisposal, (write, { params }) => rejectDisposal(write, params.id)),
 ];

@@ -7,6 +7,6 @@ export const transferRoutes = [
   writeRoute(api.requestTransfer, (write, { body }) => requestTransfer(write, body)),
   readRoute(api.listTransfers, (scope, { query }) => listRequests(scope, 'transfers', query, toTransfer)),
   writeRoute(api.editTransfer, (write, { params, body }) => editTransfer(write, params.id, body)),
-  writeRoute(api.approveTransfer, (write, { params }) => approveTransfer(write, params.id)),
+  writeRoute(api.approveTransfer, (write, { params, body }) => approveTransfer(write, params.id, body)),
   writeRoute(api.rejectTransfer, (write, { params }) => rejectTransfer(write, params.id)),
 ];

@@ -40,6 +40,12 @@ describeServer('transfers', (server) => {
     expect((await edit({ effectiveDate: '2025-04-01' })).body).toEqual({
       ...requested.body,
       effectiveDate: '2025-04-01',
+      version: 2,
+    });
+    const unseen = { params: requested.body, body: { version: 1 } };
+    expect(await company.manager.attempt(api.approveTransfer, unseen)).toMatchObject({
+      status: 409,
+      body: { message: expect.stringContaining('changed in the meantime') },
     });
     expect((await approve(requested)).body).toMatchObject({ toLocationId: yard.id, movedOn: '2025-04-01' });
     expect((await edit({ reason: 'Too late' })).status).toBe(409);

@@ -1,6 +1,6 @@
 import { isDeepStrictEqual } from 'node:util';
 import type { EventType } from '@fam/domain/activity/events';
-import { withRequestRejected } from '@fam/domain/approvals/requests';
+import { type Approval, withRequestRejected } from '@fam/domain/approvals/requests';
 import { Refusal, refuseAny } from '@fam/domain/refusal';
 import {
   closedMoveProblems,
@@ -72,14 +72,15 @@ export async function editTransfer(write: Write, id: string, edit: TransferEdit)
   if (isDeepStrictEqual(transfer, toTransfer(row))) return transfer;
   await refuseArchivedDestination(write, transfer);
   refuseAny(transferProblems(asset, fields, write.books));
+  transfer.version++;
   const changed = { ...requestRowOf(write, transfer), seq: row.seq };
   await write.db.updateTable('transfers').set(changed).where('id', '=', id).execute();
   await record(write, 'transfer.edited', transfer);
   return transfer;
 }
 
-export async function approveTransfer(write: Write, id: string): Promise<Transfer> {
-  const { row, asset } = await decideRequest(write, 'transfers', id, 'approved');
+export async function approveTransfer(write: Write, id: string, seen: Approval): Promise<Transfer> {
+  const { row, asset } = await decideRequest(write, 'transfers', id, 'approved', seen);
   refuseAny(closedMoveProblems(asset, row.effectiveDate, write.books));
   await refuseArchivedDestination(write, row);
   const { movedOn } = await saveAsset(write, asset, withTransferApproved(asset, row, write.books));

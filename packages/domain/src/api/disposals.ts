@@ -1,4 +1,4 @@
-import { requestQuery } from '../approvals/requests';
+import { approval, requestQuery } from '../approvals/requests';
 import { newDisposal, disposalEdit, disposalRecord } from '../disposals/disposal';
 import { endpoint, noFields, pageOf } from './endpoint';
 
@@ -35,7 +35,7 @@ export const approveDisposal = endpoint({
   path: '/disposals/:id/approve',
   summary: 'Approve a pending disposal, which makes the asset read-only and ends its open work',
   access: 'manageAssets',
-  body: noFields,
+  body: approval,
   reply: disposalRecord,
 });
 

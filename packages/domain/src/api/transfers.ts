@@ -1,4 +1,4 @@
-import { requestQuery } from '../approvals/requests';
+import { approval, requestQuery } from '../approvals/requests';
 import { newTransfer, transferEdit, transferRecord } from '../transfers/transfer';
 import { endpoint, noFields, pageOf } from './endpoint';
 
@@ -35,7 +35,7 @@ export const approveTransfer = endpoint({
   path: '/transfers/:id/approve',
   summary: 'Approve a pending transfer, which moves the asset',
   access: 'manageAssets',
-  body: noFields,
+  body: approval,
   reply: transferRecord,
 });
 

@@ -16,6 +16,7 @@ export const requestRecord = z.object({
   assetTag: z.string(),
   assetName: z.string(),
   status: z.enum(REQUEST_STATUSES),
+  version: z.number().describe('1, and one more for each edit by its requester.'),
   requestedBy: z.string().describe("A member's id."),
   requestedAt: z.string(),
   decidedBy: z.string().nullable(),
@@ -32,19 +33,27 @@ export const requestQuery = z.strictObject({
 
 export type RequestQuery = z.output<typeof requestQuery>;
 
+export const approval = z.strictObject({
+  version: field.version.optional().describe("The request's version as the approver saw it."),
+});
+
+export type Approval = z.output<typeof approval>;
+
 /** The id of a new request, who makes it, and when. */
 export interface Asking {
   id: string;
   memberId: string;
   at: string;
+  version?: number;
 }
 
-export const pendingRequest = (asset: Asset, { id, memberId, at }: Asking): AssetRequest => ({
+export const pendingRequest = (asset: Asset, { id, memberId, at, version = 1 }: Asking): AssetRequest => ({
   id,
   assetId: asset.id,
   assetTag: asset.tag,
   assetName: asset.name,
   status: 'pending',
+  version,
   requestedBy: memberId,
   requestedAt: at,
   decidedBy: null,
@@ -55,6 +64,20 @@ export const decidedProblems = ({ status }: Pick<AssetRequest, 'status'>): Probl
   status === 'pending'
     ? []
     : [{ field: 'status', code: 'wrong_state', message: `This request was already ${status}.` }];
+
+export const unseenEditProblems = (
+  request: Pick<AssetRequest, 'version'>,
+  { version }: Approval,
+): Problem[] =>
+  version === undefined || version === request.version
+    ? []
+    : [
+        {
+          field: 'version',
+          code: 'wrong_state',
+          message: 'This request was changed in the meantime. Read it again first.',
+        },
+      ];
 
 /** Nobody approves their own request, except an organization's only active admin. */
 export function selfApprovalProblems(

@@ -10,6 +10,7 @@ interface Request {
   /** The `seq` at which it was made. */
   seq: number;
   status: RequestStatus;
+  version: number;
   requestedBy: string;
   requestedAt: string;
   decidedBy: string | null;

@@ -6,6 +6,7 @@ const request = `
   "assetId" KEY not null references assets (id),
   seq bigint not null,
   status text not null,
+  version integer not null,
   "requestedBy" KEY not null references members (id),
   "requestedAt" KEY not null,
   "decidedBy" KEY references members (id),
