@@ -3,6 +3,7 @@ import { closeAudit, openAudit } from '@fam/domain/api/audits';
 import { approveDisposal, requestDisposal } from '@fam/domain/api/disposals';
 import { AssetDetailPage } from './pages/asset-detail-page';
 import { AssetListPage } from './pages/asset-list-page';
+import { storeLoading } from './pages/device-store';
 import { expectAccessible } from './support/axe';
 import { expect, test } from './support/fixtures';
 
@@ -28,11 +29,13 @@ test("book value: it moves on at the organization's midnight, offline too", asyn
   const list = new AssetListPage(page);
   const detail = new AssetDetailPage(page);
   await page.clock.install({ time: lateEvening });
+  const store = storeLoading(page);
   await signInAs(company.viewer, 'assets');
   await expect(list.totals).toHaveText('1 asset · $10,166.67');
   await list.open('Lathe');
   await expect(detail.bookValue).toHaveText('$10,166.67');
 
+  await store;
   await context.setOffline(true);
   server.setClock('2025-01-15T00:01:00-05:00');
   await page.clock.fastForward('01:01:00');

@@ -2,6 +2,7 @@ import { readFile } from 'node:fs/promises';
 import { listAttachments } from '@fam/domain/api/attachments';
 import { AssetListPage } from './pages/asset-list-page';
 import { AttachmentsPage } from './pages/attachments-page';
+import { storeLoading } from './pages/device-store';
 import { expect, test } from './support/fixtures';
 
 test('a photo is downsized, becomes the picture, and only its thumbnail reaches the list', async ({
@@ -46,9 +47,11 @@ test('a photo taken offline shows at once, and is sent on reconnecting', async (
   signInAs,
 }) => {
   const asset = await company.addAsset();
+  const store = storeLoading(page);
   await signInAs('technician', `assets/${asset.id}`);
   const app = new AttachmentsPage(page);
   await expect(app.section).toContainText('None yet');
+  await store;
   await page.context().setOffline(true);
   await app.attach('Take its picture', await app.photo('leak.png', 400, 300));
   await expect(app.button('Open leak.jpg')).toContainText('Pending sync');

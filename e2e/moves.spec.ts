@@ -1,6 +1,7 @@
 import { listDisposals, requestDisposal } from '@fam/domain/api/disposals';
 import { requestTransfer } from '@fam/domain/api/transfers';
 import { addMonths, dayIn } from '@fam/domain/day';
+import { storeLoading } from './pages/device-store';
 import { RequestsPage } from './pages/requests-page';
 import { expectAccessible } from './support/axe';
 import { expect, test } from './support/fixtures';
@@ -88,11 +89,13 @@ test('Approvals lists both kinds, decides nothing offline, and keeps a rejection
   await company.admin.call(requestDisposal, {
     body: { assetId: sold.id, version: 1, method: 'sale', date: '2025-05-20', recoveredAmount: '9500' },
   });
+  const store = storeLoading(page);
   await signInAs('manager', 'approvals');
   const app = new RequestsPage(page);
   await expect(app.requests).toHaveText([/Disposal of A-0002.*\+\$166\.67/, /Transfer of A-0001.*Sales/]);
   await expectAccessible(page);
 
+  await store;
   await page.context().setOffline(true);
   await expect(app.text('Approving needs a connection.')).toBeVisible();
   await expect(app.verdict('Approve', moved.tag)).toBeDisabled();

@@ -1,3 +1,4 @@
+import { storeLoading } from './pages/device-store';
 import { ReportsPage } from './pages/reports-page';
 import { expectAccessible } from './support/axe';
 import { expect, test } from './support/fixtures';
@@ -108,10 +109,10 @@ test('without a connection a file fails visibly and can be tried again', async (
   const reports = new ReportsPage(page);
   const downloads: unknown[] = [];
   page.on('download', (download) => downloads.push(download));
-  const storeLoaded = context.waitForEvent('requestfinished', (request) => request.url().endsWith('.wasm'));
+  const store = storeLoading(page);
   await signInAs('viewer', 'reports/register?asOf=2025-12-31');
   await expect(reports.headline).toHaveText('$24,121.05');
-  await storeLoaded;
+  await store;
   await context.setOffline(true);
 
   await reports.button('Save CSV').click();
