@@ -19,7 +19,7 @@ const DECISIONS = {
 export const decide = (request: Request, verdict: Verdict) =>
   submit(DECISIONS[isDisposal(request) ? 'disposal' : 'transfer'][verdict], {
     params: { id: request.id },
-    body: {},
+    body: verdict === 'approve' ? { version: request.version } : {},
   });
 
 /** Transfers and disposals as one list, latest request first. */
