@@ -126,6 +126,7 @@ describe('an edit', () => {
   it('keeps the unit once a reading exists', () => {
     const metered = sampleAsset({ usageUnit: 'km', lastUsageReading: '0', lastUsageDate: '2025-01-01' });
     expect(editProblems(metered, { usageUnit: 'hours' }, BOOKS)).toEqual(only('usageUnit', 'fixed'));
+    expect(editProblems({ ...metered, usageUnit: 'none' }, { usageUnit: 'hours' }, BOOKS)).toEqual([]);
   });
 
   it('leaves values alone while a disposal is pending, and everything once it is approved', () => {

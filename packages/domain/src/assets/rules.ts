@@ -10,6 +10,7 @@ import { type Asset, termsOf, type ValueFields } from './asset';
 import { changedFields, type NewAssetValue, openingRevisions, revisionOf } from './changes';
 import type { AssetEdit, NewRevision } from './inputs';
 import { frozenValueProblems, readOnlyProblems } from './status';
+import { unitIsFixed } from './usage';
 
 const VALUE_FIELDS = ['purchaseDate', 'cost', 'salvageValue', 'usefulLifeMonths', 'inServiceDate'] as const;
 const GROUPING_FIELDS = ['categoryId', 'locationId', 'departmentId'] as const;
@@ -145,7 +146,7 @@ export function editProblems(asset: Asset, edit: Partial<AssetEdit>, books: Book
     // Reports group the past by these, so a correction to one restates it from the purchase on.
     ...(regrouped ? closedBooksProblems(regrouped, asset.purchaseDate, books) : []),
     ...problemIf(
-      changes.usageUnit && asset.lastUsageReading !== null,
+      changes.usageUnit && unitIsFixed(asset),
       'usageUnit',
       'The usage unit is fixed once a reading exists.',
     ),

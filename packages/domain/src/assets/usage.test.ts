@@ -23,9 +23,11 @@ describe('a reading', () => {
     expect(problemsOf(fields)).toEqual([{ field, message: expect.stringContaining(words) }]);
   });
 
-  it('brings its unit when the asset has none', () => {
-    expect(problemsOf({}, sampleAsset())).toMatchObject([{ field: 'unit' }]);
-    expect(problemsOf({ unit: 'km' }, sampleAsset())).toEqual([]);
+  it('needs no unit, and a later one can name it', () => {
+    const bare = { ...metered, usageUnit: 'none' as const };
+    expect(problemsOf({}, sampleAsset())).toEqual([]);
+    expect(problemsOf({ unit: 'km' }, bare)).toEqual([]);
+    expect(problemsOf({ reading: '999' }, bare)[0].message).toMatch(/last one, 1,250\.5\.$/);
   });
 
   it('is refused on a disposed asset', () => {

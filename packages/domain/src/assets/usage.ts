@@ -10,7 +10,12 @@ import { readOnlyProblems } from './status';
 export const toThousandths = (reading: string) => Math.round(Number(reading) * 1000);
 export const fromThousandths = (thousandths: number) => String(thousandths / 1000);
 
-export const formatReading = (reading: string, unit: string) => `${groupDigits(reading)} ${unit}`;
+export const formatReading = (reading: string, unit: string) =>
+  unit === 'none' ? groupDigits(reading) : `${groupDigits(reading)} ${unit}`;
+
+/** Readings may come before their unit, which can then be named once. */
+export const unitIsFixed = ({ usageUnit, lastUsageReading }: Asset) =>
+  usageUnit !== 'none' && lastUsageReading !== null;
 
 /** A reading or an interval: a number or a decimal string in, its shortest decimal string out. */
 export const meterValue = (label: string) =>
@@ -31,7 +36,10 @@ export const newReading = z.strictObject({
   id: field.id().optional(),
   date: field.day('Date'),
   reading: meterValue('Reading'),
-  unit: field.oneOf('Unit', METER_UNITS).optional().describe('Needed while the asset has no usage unit.'),
+  unit: field
+    .oneOf('Unit', METER_UNITS)
+    .optional()
+    .describe('Sets the asset’s usage unit, unless it already has readings in another.'),
   notes: field.notes().default(''),
 });
 
@@ -52,9 +60,8 @@ export function readingProblems(asset: Asset, input: NewReading, books: Books): 
   const { lastUsageReading: last, lastUsageDate, usageUnit } = asset;
   return [
     ...readOnlyProblems(asset),
-    ...problemIf(usageUnit === 'none' && !input.unit, 'unit', 'Choose the unit: hours, km or cycles.'),
     ...problemIf(
-      last !== null && input.unit && input.unit !== usageUnit,
+      unitIsFixed(asset) && input.unit && input.unit !== usageUnit,
       'unit',
       `This asset's readings are in ${usageUnit}.`,
     ),

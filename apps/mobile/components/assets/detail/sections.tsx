@@ -32,7 +32,7 @@ export const ChartSections = memo(function ChartSections({ asset, terms }: { ass
       >
         <Schedule terms={terms} />
       </SectionCard>
-      {asset.usageUnit !== 'none' && <UsageSection asset={asset} />}
+      {(asset.usageUnit !== 'none' || asset.lastUsageReading !== null) && <UsageSection asset={asset} />}
     </>
   );
 });

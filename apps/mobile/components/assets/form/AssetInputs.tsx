@@ -1,6 +1,7 @@
 import { type Asset, CONDITION_LABELS } from '@fam/domain/assets/asset';
 import { movesOnlyByTransfer } from '@fam/domain/assets/rules';
 import { frozenValueProblems } from '@fam/domain/assets/status';
+import { unitIsFixed } from '@fam/domain/assets/usage';
 import type { ReactNode } from 'react';
 import { DateField } from '@/components/kit/form/DateField';
 import { MoneyField } from '@/components/kit/form/MoneyField';
@@ -43,7 +44,7 @@ export function AssetInputs({ form, assetId, asset, preview }: AssetInputsProps)
   const place = asset &&
     movesOnlyByTransfer(asset) && { disabled: true, hint: 'This now changes only by a transfer.' };
   const disabled = asset !== undefined && frozenValueProblems(asset).length > 0;
-  const metered = asset !== undefined && asset.lastUsageReading !== null;
+  const metered = asset !== undefined && unitIsFixed(asset);
 
   return (
     <>

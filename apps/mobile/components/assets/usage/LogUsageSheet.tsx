@@ -4,6 +4,7 @@ import { formatReading, newReading, readingProblems } from '@fam/domain/assets/u
 import { gainBetween } from '@fam/domain/assets/usage-log';
 import { formatDay } from '@fam/domain/day';
 import { withRules } from '@fam/domain/fields';
+import { problemIf } from '@fam/domain/refusal';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { Controller, useForm, useWatch } from 'react-hook-form';
 import { DateField } from '@/components/kit/form/DateField';
@@ -23,7 +24,13 @@ export function LogUsageSheet({ asset, onClose }: { asset: Asset; onClose: () =>
   const { books, today } = useOrganization();
   const { lastUsageReading: last, lastUsageDate, usageUnit } = asset;
   const form = useForm({
-    resolver: zodResolver(withRules(newReading, (input) => readingProblems(asset, input, books))),
+    resolver: zodResolver(
+      withRules(newReading, (input) => [
+        // The API takes a bare number, but a person at the meter can see its unit.
+        ...problemIf(usageUnit === 'none' && !input.unit, 'unit', 'Choose the unit: hours, km or cycles.'),
+        ...readingProblems(asset, input, books),
+      ]),
+    ),
     defaultValues: { date: today, reading: '', notes: '' },
   });
   const { control } = form;
@@ -62,7 +69,7 @@ export function LogUsageSheet({ asset, onClose }: { asset: Asset; onClose: () =>
               label="Unit"
               required
               error={fieldState.error?.message}
-              hint="It is fixed once a reading exists."
+              hint="It cannot be changed afterwards."
             >
               <Segmented label="Unit" options={UNITS} value={field.value} onChange={field.onChange} />
             </Field>
