@@ -52,6 +52,8 @@ test('the list: rows do not wait for the totals, and only those near the view ar
 }) => {
   await Promise.all(Array.from({ length: 120 }, () => company.addAsset()));
   await page.route('**/assets/totals*', () => {});
+  // A busy browser is never idle.
+  await page.addInitScript('window.requestIdleCallback = () => 0');
   const list = new AssetListPage(page);
   await signInAs('viewer', 'assets');
   await expect(list.asset('A-0001')).toBeVisible();

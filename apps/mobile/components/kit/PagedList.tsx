@@ -1,10 +1,13 @@
 import { memo, type ReactElement, type ReactNode, useCallback } from 'react';
-import { FlatList, type ListRenderItemInfo, Platform, View } from 'react-native';
+import { FlatList, InteractionManager, type ListRenderItemInfo, Platform, View } from 'react-native';
 import { messageOf } from '@/lib/errors';
 import { ErrorState } from './ErrorState';
 import { Notice } from './Notice';
 import { PageFrame, type PageProps, PageTitle, useContentStyle, usePullToRefresh } from './page';
 import { SkeletonCards } from './Skeleton';
+
+// Without a deadline a browser draws further rows only when it is idle, which a busy one may never be.
+if (Platform.OS === 'web') InteractionManager.setDeadline(16);
 
 interface PagedListProps<Item> extends PageProps {
   items: readonly Item[] | undefined;
