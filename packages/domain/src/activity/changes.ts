@@ -1,4 +1,5 @@
 import { CONDITION_LABELS, STATUS_LABELS } from '../assets/asset';
+import { formatReading } from '../assets/usage';
 import { RESULT_LABELS } from '../audits/records';
 import { formatDay, isDay } from '../day';
 import { METHOD_LABELS } from '../disposals/disposal';
@@ -24,7 +25,7 @@ const day: Format = (value) => (isDay(value) ? formatDay(value) : value);
 const count: Format = (value) => groupDigits(value);
 const months: Format = (value) => counted(Number(value), 'month');
 const days: Format = (value) => counted(Number(value), 'day');
-const meter: Format = (value, { values }) => [groupDigits(value), values.unit].filter(Boolean).join(' ');
+const meter: Format = (value, { values }) => formatReading(value, String(values.unit ?? 'none'));
 const month: Format = (value) => monthName(Number(value));
 const labelled =
   (labels: Record<string, string>): Format =>

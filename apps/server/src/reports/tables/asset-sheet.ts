@@ -1,7 +1,8 @@
 import type { ReportQuery } from '@fam/domain/api/reports';
 import { type Asset, CONDITION_LABELS, STATUS_LABELS, termsOf } from '@fam/domain/assets/asset';
+import { formatReading } from '@fam/domain/assets/usage';
 import { formatDay } from '@fam/domain/day';
-import { formatMoney, groupDigits } from '@fam/domain/money';
+import { formatMoney } from '@fam/domain/money';
 import { Refusal } from '@fam/domain/refusal';
 import { columnsFor, type RawFigure, type Report, type Value } from '@fam/domain/reports/report';
 import type { CellType } from '@fam/domain/reports/table';
@@ -23,7 +24,7 @@ const figures = (...entries: [label: string, type: CellType, value: Value][]): R
     .filter(({ value }) => value !== null && value !== '');
 
 function particulars(asset: Asset, names: Names): RawFigure[] {
-  const reading = asset.lastUsageReading && `${groupDigits(asset.lastUsageReading)} ${asset.usageUnit}`;
+  const reading = asset.lastUsageReading && formatReading(asset.lastUsageReading, asset.usageUnit);
   return figures(
     ['Tag', 'text', asset.tag],
     ['Name', 'text', asset.name],
