@@ -84,7 +84,17 @@ export class Sum {
     }
   }
 
+  addSum(other: Sum): void {
+    if (other.carried !== 0n) this.carried += other.carried;
+    this.add(other.running);
+  }
+
   get total(): bigint {
     return this.carried + BigInt(this.running);
+  }
+
+  /** The total for JSON or SQL: a number while that is exact, and its digits beyond. */
+  get plain(): number | string {
+    return this.carried === 0n ? this.running : String(this.total);
   }
 }

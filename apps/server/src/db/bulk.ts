@@ -14,7 +14,7 @@ const SQLITE_ROWS_PER_STATEMENT = 128;
 const quoted = (names: readonly string[]) => names.map((name) => `"${name}"`).join(', ');
 
 /**
- * Runs a statement whose source is `rows`, which have no binary columns. The query builder spends
+ * Runs a statement whose source is `rows`, which hold no bytes and no bigints. The query builder spends
  * longer on thousands of rows than the database does, so the statement is put together here.
  */
 async function withRows(
@@ -28,9 +28,7 @@ async function withRows(
     db.executeQuery(CompiledQuery.raw(statementFor(source), parameters));
 
   if (isPostgres(db)) {
-    const hasBigints = Object.values(rows[0] ?? {}).some((value) => typeof value === 'bigint');
-    const digits = (_: string, value: unknown) => (typeof value === 'bigint' ? String(value) : value);
-    const json = JSON.stringify(rows, hasBigints ? digits : undefined);
+    const json = JSON.stringify(rows);
     await run(`select ${quoted(columns)} from json_populate_recordset(null::"${table}", $1)`, [json]);
     return;
   }

@@ -1,5 +1,6 @@
 import type { Day } from '@fam/domain/day';
 import { type Dated, taskMovements } from '@fam/domain/maintenance/movements';
+import { Sum } from '@fam/domain/money';
 import { sql } from 'kysely';
 import type { Db, Tables } from '../db/database';
 import { insertRows } from '../db/bulk';
@@ -7,22 +8,24 @@ import type { Scope } from '../scope';
 
 /** Task movements summed by day: what one write changes in the daily totals, or all of them recomputed. */
 export class TaskDayChange {
-  private readonly days = new Map<Day, Tables['taskDays']>();
+  private readonly days = new Map<Day, { overdue: number; cost: Sum }>();
 
   constructor(private readonly org: Pick<Tables['organizations'], 'id' | 'currency'>) {}
 
   add(tasks: readonly Dated[], sign: 1 | -1 = 1): void {
     for (const { day, overdue, cost } of tasks.flatMap((task) => taskMovements(task, this.org.currency))) {
-      const sums = this.days.get(day) ?? { orgId: this.org.id, day, overdue: 0, cost: 0n };
+      const sums = this.days.get(day) ?? { overdue: 0, cost: new Sum() };
       sums.overdue += sign * overdue;
-      sums.cost += BigInt(sign * cost);
+      sums.cost.add(sign * cost);
       this.days.set(day, sums);
     }
   }
 
   /** The days on which anything moves. */
   rows(): Tables['taskDays'][] {
-    return [...this.days.values()].filter(({ overdue, cost }) => overdue !== 0 || cost !== 0n);
+    return [...this.days]
+      .map(([day, { overdue, cost }]) => ({ orgId: this.org.id, day, overdue, cost: cost.plain }))
+      .filter(({ overdue, cost }) => overdue !== 0 || cost !== 0);
   }
 }
 

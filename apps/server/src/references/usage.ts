@@ -7,7 +7,7 @@ import type { Scope } from '../scope';
 
 type Use = { [T in keyof Tables]: readonly [table: T, column: keyof Tables[T] & string] }[keyof Tables];
 
-/** Every column that refers to an entry of each list. */
+/** Every column that refers to an entry of each list. Assets come last, as theirs may be a long scan. */
 const USES: Record<ListName, readonly Use[]> = {
   locations: [
     ['locations', 'parentId'],

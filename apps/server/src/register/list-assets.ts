@@ -6,12 +6,12 @@ import { parseSort, type Sort } from '@fam/domain/register/keys';
 import { identityKey } from '@fam/domain/text';
 import { z } from 'zod';
 import { toAsset } from '../assets/rows';
-import { among } from '../db/engine';
 import { decodeCursor, encodeCursor, toPage } from '../http/paging';
 import type { Scope } from '../scope';
 import type { Position } from './memory/sorted-rows';
 import { indexesOf, openRegister } from './open-register';
 import { selectFirst } from './selection';
+import { storedRows } from './stored-rows';
 
 interface Paging {
   sort: Sort;
@@ -53,19 +53,11 @@ async function pageFromIndex(scope: Scope, { sort, limit, after }: Paging, filte
   const found = await selectFirst(register, filter, limit + 1, (marks, count) =>
     sorted.take(marks, count, { descending, after }),
   );
-  const page = found.slice(0, limit).map((row) => ({ row, id: rows.ids.get(row) }));
-
-  // The ids come from this organization's index. Naming it here too would tempt the planner into a scan.
-  const ids = page.map(({ id }) => id);
-  const stored = await db
-    .selectFrom('assets')
-    .selectAll()
-    .where(among(db, 'id', ids))
-    .execute();
-  const assets = new Map(stored.map((row) => [row.id, toAsset(row, books, filter.asOf)]));
-  const items = page.flatMap(({ row, id }) => {
-    const asset = assets.get(id);
-    if (!asset || !filter.asOf) return asset ?? [];
+  const page = found.slice(0, limit);
+  const stored = await storedRows(db, rows, page);
+  const items = page.flatMap((row) => {
+    const asset = stored.has(row) && toAsset(stored.get(row)!, books, filter.asOf);
+    if (!asset || !filter.asOf) return asset || [];
     return { ...asset, ...rows.placeIdsOn(row, pack(filter.asOf)) };
   });
   const last = found.length > limit ? found[limit - 1]! : null;

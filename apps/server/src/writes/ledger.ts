@@ -2,52 +2,52 @@ import { type PackedDay, unpack } from '@fam/domain/day';
 import { Sum } from '@fam/domain/money';
 import { type Terms, valuationOf } from '@fam/domain/value/book-value';
 import { eachMovement, MOVEMENT_KINDS, type MovementKind } from '@fam/domain/value/movements';
-import type { Db } from '../db/database';
 import { insertRows } from '../db/bulk';
+import type { Db } from '../db/database';
 
-export type Movements = Record<MovementKind, bigint>;
-export type LedgerRow = { orgId: string; dayOfMonth: number; day: string } & Movements;
+type Sums = Partial<Record<MovementKind, Sum>>;
+type LedgerRow = { orgId: string; dayOfMonth: number; day: string } & Record<MovementKind, number | string>;
 
 /** Besides its days, each month has a row of totals, as its day 0. */
 export const WHOLE_MONTH = 0;
 
+const PACKED_MONTH = ~31;
+
 /** Movements summed by day: what one write changes in the ledger, or the whole ledger recomputed. */
 export class LedgerChange {
-  private readonly days = new Map<PackedDay, Partial<Record<MovementKind, Sum>>>();
+  private readonly days = new Map<PackedDay, Sums>();
+  private readonly added = new Sum();
 
   add(terms: Terms, sign: 1 | -1 = 1): void {
-    eachMovement(valuationOf(terms), (day, kind, amount) => {
-      let sums = this.days.get(day);
-      if (!sums) this.days.set(day, (sums = {}));
-      (sums[kind] ??= new Sum()).add(sign * amount);
-    });
+    this.added.add(sign * terms.cost);
+    eachMovement(valuationOf(terms), (day, kind, amount) => sumIn(this.days, day, kind).add(sign * amount));
   }
 
   get additions(): bigint {
-    let total = 0n;
-    for (const sums of this.days.values()) total += sums.additions?.total ?? 0n;
-    return total;
+    return this.added.total;
   }
 
   /** The days and months in which anything moves. */
   rows(orgId: string): LedgerRow[] {
-    const rows = new Map<PackedDay, LedgerRow>();
-    const rowOf = (day: PackedDay) => {
-      let row = rows.get(day);
-      if (row) return row;
-      rows.set(day, (row = { orgId, dayOfMonth: day & 31, day: unpack(day) } as LedgerRow));
-      for (const kind of MOVEMENT_KINDS) row[kind] = 0n;
-      return row;
-    };
+    const months = new Map<PackedDay, Sums>();
     for (const [day, sums] of this.days)
-      for (const kind in sums) {
-        const amount = sums[kind as MovementKind]!.total;
-        if (amount === 0n) continue;
-        rowOf(day)[kind as MovementKind] = amount;
-        rowOf(day & ~31)[kind as MovementKind] += amount;
-      }
-    return [...rows.values()];
+      for (const kind of MOVEMENT_KINDS)
+        if (sums[kind]) sumIn(months, day & PACKED_MONTH, kind).addSum(sums[kind]);
+
+    const rows: LedgerRow[] = [];
+    for (const [day, sums] of [...this.days, ...months]) {
+      const row = { orgId, dayOfMonth: day & ~PACKED_MONTH, day: unpack(day) } as LedgerRow;
+      for (const kind of MOVEMENT_KINDS) row[kind] = sums[kind]?.plain ?? 0;
+      if (MOVEMENT_KINDS.some((kind) => row[kind] !== 0)) rows.push(row);
+    }
+    return rows;
   }
+}
+
+function sumIn(days: Map<PackedDay, Sums>, day: PackedDay, kind: MovementKind): Sum {
+  let sums = days.get(day);
+  if (!sums) days.set(day, (sums = {}));
+  return (sums[kind] ??= new Sum());
 }
 
 export const postToLedger = (db: Db, rows: LedgerRow[]) =>

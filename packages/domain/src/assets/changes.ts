@@ -48,17 +48,32 @@ export function created(
   made: { id: string; orgId: string; at: string },
   books: Books,
 ): Asset {
-  const { openingDate, openingBookValue, remainingLifeMonths, ...fields } = input;
-  // Adding to a spread copy is many times slower, and an import does this for every row.
-  const asset: Asset = Object.assign(fields, {
+  // Every field is named, as adding to a spread copy is many times slower, and an import does this for every row.
+  const asset: Asset = {
     id: made.id,
     orgId: made.orgId,
+    tag: input.tag,
+    name: input.name,
+    categoryId: input.categoryId,
+    locationId: input.locationId,
+    departmentId: input.departmentId,
+    purchaseDate: input.purchaseDate,
+    inServiceDate: input.inServiceDate,
+    usefulLifeMonths: input.usefulLifeMonths,
+    condition: input.condition,
+    usageUnit: input.usageUnit,
+    serial: input.serial,
+    notes: input.notes,
+    supplier: input.supplier,
+    invoiceRef: input.invoiceRef,
+    warrantyEnd: input.warrantyEnd,
+    custodian: input.custodian,
     cost: canonical(input.cost, books.currency),
     salvageValue: canonical(input.salvageValue, books.currency),
     // An opening balance shares its asset's id, so the device and the server agree on it.
     revisions: openingRevisions(input, made.id, books.currency),
     bookValue: '',
-    status: 'active' as const,
+    status: 'active',
     lastUsageReading: null,
     lastUsageDate: null,
     pictureId: null,
@@ -70,7 +85,7 @@ export function created(
     version: 1,
     createdAt: made.at,
     updatedAt: made.at,
-  });
+  };
   return valuedOn(asset, books.today, books.currency);
 }
 

@@ -43,6 +43,6 @@ export interface AssetTables {
   /** Every asset's movements, summed by day and by month. A sum can pass 2^53, so it is read with `exactSum`. */
   ledger: { orgId: string; dayOfMonth: number; day: string } & Record<
     MovementKind,
-    ColumnType<never, bigint, bigint>
+    ColumnType<never, number | string, never>
   >;
 }

@@ -50,5 +50,5 @@ export interface WorkTables {
     notes: string;
   };
   /** The tasks' movements summed by day, so that report indicators cost the same at any size. */
-  taskDays: { orgId: string; day: string; overdue: number; cost: bigint };
+  taskDays: { orgId: string; day: string; overdue: number; cost: number | string };
 }

@@ -47,9 +47,12 @@ export class TextColumn {
   /** A loop beats `Buffer.indexOf` on short texts. */
   contains(row: number, word: Uint8Array): boolean {
     const block = this.blocks[row >> BLOCK_BITS]!;
+    const first = word[0];
+    if (first === undefined) return true;
     const last = this.offsets.of.end[row]! - word.length;
     for (let start = this.startOf(row); start <= last; start++) {
-      let same = 0;
+      if (block[start] !== first) continue;
+      let same = 1;
       while (same < word.length && block[start + same] === word[same]) same++;
       if (same === word.length) return true;
     }

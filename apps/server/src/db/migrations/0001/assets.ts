@@ -44,8 +44,6 @@ export async function createAssetTables(ddl: Ddl) {
   await ddl(`create unique index "assetsByTag" on assets ("orgId", "tagKey")`);
   await ddl(`create index "assetsBySeq" on assets ("orgId", seq)`);
   await ddl(`create index "assetsByLocation" on assets ("orgId", "locationId")`);
-  await ddl(`create index "assetsByDepartment" on assets ("orgId", "departmentId")`);
-  await ddl(`create index "assetsByCategory" on assets ("orgId", "categoryId")`);
 
   await ddl(`create table "usageEntries" (
     id KEY primary key,

@@ -35,6 +35,8 @@ export async function createAuditTables(ddl: Ddl) {
     condition text,
     "seenAt" KEY,
     note text not null)`);
+  // Every line changes once, and with room on its page PostgreSQL leaves the indexes alone at a close.
+  await ddl(`alter table "auditLines" set (fillfactor = 45)`, 'postgres');
   await ddl(`create index "auditLinesBySeq" on "auditLines" ("orgId", seq)`);
   await ddl(`create index "auditLinesByTag" on "auditLines" ("auditId", "sortKey", id)`);
   await ddl(`create unique index "auditLinesByAsset" on "auditLines" ("assetId", "auditId")`);
