@@ -24,6 +24,8 @@ import { FilterChips } from './FilterChips';
 import { withField } from './filters';
 import { FilterSheet } from './FilterSheet';
 
+const WHOLE_REGISTER: AssetFilter = {};
+
 const keyOf = (asset: Asset) => asset.id;
 
 /** The whole register or, given `selection`, a part of it. Either can be searched, filtered and sorted. */
@@ -56,7 +58,7 @@ export function AssetList({ title, selection }: { title: string; selection?: Ass
   const waiting = list.isLoading || (list.isPrevious && !narrowed);
   // With nothing to search, the empty state has the page to itself.
   const bare = !narrowed && items.length === 0 && !waiting && !list.error;
-  const controls = { filter, fixed: selection ?? {}, onChange: setFilter };
+  const controls = { filter, fixed: selection ?? WHOLE_REGISTER, onChange: setFilter };
   const showAll = () => {
     setSearch('');
     setFilter({});

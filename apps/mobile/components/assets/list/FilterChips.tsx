@@ -1,5 +1,5 @@
 import type { Sort } from '@fam/domain/api/register';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { Button } from '@/components/kit/Button';
 import { Chip, ChipRow } from '@/components/kit/Chip';
 import { type Option, optionsOf } from '@/components/kit/options';
@@ -26,7 +26,13 @@ interface FilterChipsProps extends FilterControls {
 }
 
 /** The order and each filter as a chip that opens its own choices. */
-export function FilterChips({ filter, fixed, onChange, sort, onSort }: FilterChipsProps) {
+export const FilterChips = memo(function FilterChips({
+  filter,
+  fixed,
+  onChange,
+  sort,
+  onSort,
+}: FilterChipsProps) {
   const [sorting, setSorting] = useState(false);
   return (
     <ChipRow>
@@ -73,7 +79,7 @@ export function FilterChips({ filter, fixed, onChange, sort, onSort }: FilterChi
       )}
     </ChipRow>
   );
-}
+});
 
 interface ChoiceChipProps {
   label: string;

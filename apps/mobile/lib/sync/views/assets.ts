@@ -66,7 +66,8 @@ export const ASSET_VIEWS = [
         },
         descending,
       });
-      return { items: items.map((asset) => valuedAt(asset, known.books.today, known)), nextCursor };
+      const { today } = known.books;
+      return { items: items.map((asset) => valuedAt(asset, today, known)), nextCursor };
     },
   }),
 
