@@ -8,8 +8,7 @@ export default defineConfig({
     testTimeout: 120_000,
     hookTimeout: 120_000,
     unstubEnvs: true,
-    // `npm test` runs other suites beside this one.
-    maxWorkers: '50%',
+    maxWorkers: '75%',
     projects: [
       // These mock no module, and loading the server afresh for each file takes longer than most files do.
       {
