@@ -1,12 +1,16 @@
+const isAscii = (text: string) => !/[^ -~]/.test(text);
+
 /** What makes two tags, or two names in one list, the same: letter case and Unicode form do not count. */
 export const identityKey = (text: string) =>
-  text.trim().normalize('NFKC').toLowerCase().toUpperCase().toLowerCase().normalize('NFC');
+  isAscii(text)
+    ? text.trim().toLowerCase()
+    : text.trim().normalize('NFKC').toLowerCase().toUpperCase().toLowerCase().normalize('NFC');
 
 const UNACCENTED: Record<string, string> = { ø: 'o', ł: 'l', đ: 'd', æ: 'ae', œ: 'oe', ς: 'σ' };
 
 /** Text as search and sorting see it: no case, no accents. */
 export function fold(text: string): string {
-  if (!/[^ -~]/.test(text)) return text.trim().toLowerCase();
+  if (isAscii(text)) return identityKey(text);
   return identityKey(text)
     .normalize('NFD')
     .replace(/[\u0300-\u036f]/g, '')

@@ -22,9 +22,6 @@ export async function listEvents(
   if (actorId) await findOwned(scope, 'members', actorId, 'actorId');
   const last = decodeCursor(query.cursor, position);
 
-  // For one asset or person, the organization is checked in a form that no index serves,
-  // so that SQLite takes their own index and not the organization's whole log.
-  const orgId = assetId || (actorId && !from && !to) ? sql<string>`"orgId" || ''` : sql<string>`"orgId"`;
   let events = db
     .selectFrom('events')
     .selectAll()
@@ -37,8 +34,10 @@ export async function listEvents(
         .$notNull()
         .as('actorEmail'),
     )
-    .where(orgId, '=', org.id)
     .limit(limit + 1);
+  // One asset's or person's events are read along their own index, which naming the organization would
+  // tempt the planner away from. Their organization is checked on the rows instead.
+  if (!assetId && (!actorId || from || to)) events = events.where('orgId', '=', org.id);
   if (assetId) events = events.where('assetId', '=', assetId);
   if (actorId) events = events.where('actorId', '=', actorId);
   if (kind) events = events.where('kind', 'in', kind.split(',') as EventKind[]);
@@ -50,7 +49,7 @@ export async function listEvents(
     if (last) events = events.where(sql<boolean>`(at, seq) < (${last[0]}, ${last[1]})`);
     events = events.orderBy('at', 'desc');
   } else if (last) events = events.where('seq', '<', last[1]);
-  const rows = await events.orderBy('seq', 'desc').execute();
+  const rows = (await events.orderBy('seq', 'desc').execute()).filter(({ orgId }) => orgId === org.id);
 
   // A deleted asset keeps its events, so only an empty answer needs the asset to be there.
   if (assetId && rows.length === 0) await findOwned(scope, 'assets', assetId, 'assetId');

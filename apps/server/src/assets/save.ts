@@ -37,9 +37,15 @@ export async function saveAssets(write: Write, changes: readonly AssetChange[]):
     return valuedOn(asset, today, currency);
   });
   const rows = saved.map((asset) => toRow(asset, write.nextSeq(), currency));
-  const stored = changes.map(([before]) => toRow(before, 0, currency));
+  const fields = new Set<string>(['seq']);
+  saved.forEach((asset, at) => {
+    const before = changes[at]![0];
+    for (const field in asset)
+      if (asset[field as keyof Asset] !== before[field as keyof Asset]) fields.add(field);
+  });
+  if (fields.has('tag')) fields.add('tagKey');
   const columns = Object.keys(rows[0] ?? {}) as (keyof (typeof rows)[number])[];
-  const changed = columns.filter((name) => rows.some((row, at) => row[name] !== stored[at]?.[name]));
+  const changed = columns.filter((column) => fields.has(column));
   await updateRows(write.db, 'assets', rows, changed);
   return saved;
 }

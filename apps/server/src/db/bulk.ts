@@ -76,9 +76,11 @@ export async function updateRows<T extends keyof Tables>(
 ): Promise<void> {
   if (rows.length === 0) return;
   const columns = ['id', ...changed];
-  const narrow = rows.map((row: Record<string, unknown>) =>
-    Object.fromEntries(columns.map((name) => [name, row[name]])),
-  );
+  const narrow = rows.map((row: Record<string, unknown>) => {
+    const values: Record<string, unknown> = {};
+    for (const name of columns) values[name] = row[name];
+    return values;
+  });
   const updates = changed.map((name) => `"${name}" = changed."${name}"`).join(', ');
   const statementFor = (source: string) => `with changed (${quoted(columns)}) as (${source})
     update "${table}" set ${updates} from changed where "${table}".id = changed.id`;
