@@ -1,6 +1,7 @@
 import { listDisposals, requestDisposal } from '@fam/domain/api/disposals';
 import { requestTransfer } from '@fam/domain/api/transfers';
 import { addMonths, dayIn } from '@fam/domain/day';
+import { AssetListPage } from './pages/asset-list-page';
 import { storeLoading } from './pages/device-store';
 import { RequestsPage } from './pages/requests-page';
 import { expectAccessible } from './support/axe';
@@ -74,6 +75,10 @@ test('acceptance check 7: scrapping needs a compliance reference, and leaves a r
   await expect(admin.part('attachments')).toBeVisible();
   for (const action of ['Edit asset', 'Transfer', 'Scrap/Dispose', 'Log usage', 'Take photo'])
     await expect(admin.button(action)).toBeHidden();
+
+  await company.addAsset();
+  await page.goto('/app/assets');
+  await expect(new AssetListPage(page).totals).toContainText('1 asset, 1 disposed · ');
 });
 
 test('Approvals lists both kinds, decides nothing offline, and keeps a rejection', async ({

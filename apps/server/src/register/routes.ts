@@ -14,7 +14,7 @@ export const registerRoutes: Route[] = [
   readRoute(api.assetTotals, async (scope, { query }) => {
     const { count, held } = await filterTotals(await openRegister(scope, query), query);
     const { totalCost, totalBookValue } = held.figuresIn(scope.books.currency);
-    return { count, totalCost, totalBookValue };
+    return { count, heldCount: held.assetCount, totalCost, totalBookValue };
   }),
 
   readRoute(api.locationTotals, async (scope) => {

@@ -112,6 +112,7 @@ describeServer('figures over a random history', (server) => {
           ]);
           expect(await viewer.call(assetTotals, { query: filter })).toEqual({
             count: assetCount,
+            heldCount: assetCount,
             totalCost,
             totalBookValue,
           });

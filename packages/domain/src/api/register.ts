@@ -49,7 +49,12 @@ export const assetTotals = endpoint({
   summary: 'Count what a filter matches, and total the cost and book value of those still held',
   access: 'readAssets',
   query: assetFilter,
-  reply: z.object({ count: z.number(), totalCost: z.string(), totalBookValue: z.string() }),
+  reply: z.object({
+    count: z.number(),
+    heldCount: z.number(),
+    totalCost: z.string(),
+    totalBookValue: z.string(),
+  }),
 });
 
 export const locationTotals = endpoint({

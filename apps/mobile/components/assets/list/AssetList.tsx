@@ -28,6 +28,12 @@ const WHOLE_REGISTER: AssetFilter = {};
 
 const keyOf = (asset: Asset) => asset.id;
 
+/** Disposed assets are named apart, so that the first figure is the one that Reports shows. */
+const countOf = ({ count, heldCount }: { count: number; heldCount: number }) =>
+  heldCount > 0 && heldCount < count
+    ? `${counted(heldCount, 'asset')}, ${counted(count - heldCount, 'disposed', 'disposed')}`
+    : counted(count, 'asset');
+
 /** The whole register or, given `selection`, a part of it. Either can be searched, filtered and sorted. */
 export function AssetList({ title, selection }: { title: string; selection?: AssetFilter }) {
   const navigation = useNavigation();
@@ -64,8 +70,7 @@ export function AssetList({ title, selection }: { title: string; selection?: Ass
     setFilter({});
   };
   const summary =
-    totals &&
-    `${counted(totals.count, 'asset')} · ${money(totals.totalBookValue)}${asOf ? ` on ${formatDay(asOf)}` : ''}`;
+    totals && `${countOf(totals)} · ${money(totals.totalBookValue)}${asOf ? ` on ${formatDay(asOf)}` : ''}`;
 
   return (
     <>

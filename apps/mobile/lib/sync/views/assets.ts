@@ -77,11 +77,12 @@ export const ASSET_VIEWS = [
       if (!selection) return undefined;
       const { currency, today } = known.books;
       const [day, cost, value] = [pack(today), new Sum(), new Sum()];
-      let count = 0;
+      let [count, heldCount] = [0, 0];
       const add = (terms: Terms) => {
         count++;
         const valuation = valuationOf(terms);
         if (!isHeld(valuation.purchased, valuation.disposed, day)) return;
+        heldCount++;
         cost.add(valuation.cost);
         value.add(valueOn(valuation, day));
       };
@@ -94,6 +95,7 @@ export const ASSET_VIEWS = [
       }
       return {
         count,
+        heldCount,
         totalCost: toDecimal(cost.total, currency),
         totalBookValue: toDecimal(value.total, currency),
       };
