@@ -67,10 +67,12 @@ async function checkFilter(scope: Scope, filter: AssetFilter, { owned }: KnownLi
 export async function openRegister(scope: Scope, filter: AssetFilter = {}): Promise<Register> {
   const view = await indexesOf(scope.services).viewOf(scope.org);
   const lists = listsOf(scope, view);
-  await checkFilter(scope, filter, lists);
+  // The caller may hold a snapshot from before the lists last changed, and what is read here serves later callers.
+  const current = { ...scope, db: scope.services.database.db };
+  await checkFilter(current, filter, lists);
   return {
     ...view,
     today: scope.books.today,
-    tree: filter.locationId ? (lists.tree ??= await loadTree(scope)) : new LocationTree([]),
+    tree: filter.locationId ? (lists.tree ??= await loadTree(current)) : new LocationTree([]),
   };
 }
