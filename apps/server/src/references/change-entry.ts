@@ -9,7 +9,7 @@ import { findOwned } from '../db/owned';
 import { newId } from '../ids';
 import type { Write } from '../writes/write';
 import { readList, toEntry, toEntryRow } from './lists';
-import { heldAssetsBy, isInUse } from './usage';
+import { heldAssetsBy, type UseCheck } from './usage';
 
 // The four lists differ only in their fields, which the endpoints' schemas have already checked.
 
@@ -68,10 +68,15 @@ export async function editEntry(write: Write, list: ListName, id: string, edit: 
   return edited;
 }
 
-export async function removeEntry(write: Write, list: ListName, id: string): Promise<'deleted' | 'archived'> {
+export async function removeEntry(
+  write: Write,
+  list: ListName,
+  id: string,
+  isInUse: UseCheck,
+): Promise<'deleted' | 'archived'> {
   const entry = toEntry(await findOwned(write, list, id));
   refuseAny(removalProblems(list, await readList(write, list), entry));
-  if (await isInUse(write, list, id)) {
+  if (await isInUse(write)) {
     await editEntry(write, list, id, { archived: true });
     return 'archived';
   }

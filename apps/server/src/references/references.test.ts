@@ -1,11 +1,14 @@
 import { openAudit } from '@fam/domain/api/audits';
 import * as api from '@fam/domain/api/references';
 import { approveTransfer, rejectTransfer, requestTransfer } from '@fam/domain/api/transfers';
+import { booksOf } from '@fam/domain/people/records';
 import { LISTS } from '@fam/domain/references/records';
 import { beforeEach, expect, test } from 'vitest';
+import { membershipsOf } from '../auth/account';
 import { closeBooks } from '../testing/books';
 import type { Company } from '../testing/company';
 import { describeServer } from '../testing/engines';
+import { prepareUseCheck } from './usage';
 
 const OWN_FIELDS = {
   locations: { parentId: null },
@@ -79,6 +82,19 @@ describeServer('reference lists', (server) => {
     await admin.call(api.editDepartment, { params: department, body });
     await admin.call(api.editCategory, { params: category, body });
     expect(await company.addAsset()).toMatchObject({ locationId: location.id });
+  });
+
+  test.each([
+    ['departments', 'departmentId'],
+    ['categories', 'categoryId'],
+  ] as const)('an asset added while one of the %s is being removed counts as use', async (list, column) => {
+    const { services } = server;
+    const [{ member, org }] = await membershipsOf(server.db, company.admin.member.userId);
+    const scope = { services, db: server.db, org, member, books: booksOf(org, services.now()) };
+    const isInUse = await prepareUseCheck(scope, list, company.assetBody()[column]);
+    expect(await isInUse(scope)).toBe(false);
+    await company.addAsset();
+    expect(await isInUse(scope)).toBe(true);
   });
 
   test('history counts as use', async () => {

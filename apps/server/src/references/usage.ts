@@ -3,36 +3,66 @@ import type { ListName } from '@fam/domain/references/records';
 import { sql } from 'kysely';
 import type { Tables } from '../db/database';
 import { among } from '../db/engine';
+import { openRegister } from '../register/open-register';
+import { select } from '../register/selection';
 import type { Scope } from '../scope';
 
 type Use = { [T in keyof Tables]: readonly [table: T, column: keyof Tables[T] & string] }[keyof Tables];
 
-/** Every column that refers to an entry of each list. Assets come last, as theirs may be a long scan. */
+/** The columns that refer to an entry of each list, but for those in `ASSET_COLUMNS`. */
 const USES: Record<ListName, readonly Use[]> = {
   locations: [
     ['locations', 'parentId'],
     ['audits', 'locationIds'],
+    ['assets', 'locationId'],
     ['transfers', 'fromLocationId'],
     ['transfers', 'toLocationId'],
-    ['assets', 'locationId'],
   ],
   departments: [
     ['transfers', 'fromDeptId'],
     ['transfers', 'toDeptId'],
-    ['assets', 'departmentId'],
   ],
-  categories: [['assets', 'categoryId']],
+  categories: [],
   providers: [['serviceOrders', 'providerId']],
 };
 
-/** History counts: a disposed asset, a rejected transfer or a closed audit still needs the name. */
-export async function isInUse({ db, org }: Scope, list: ListName, id: string): Promise<boolean> {
+/** The database has no index on these, and a write that scanned them would hold up every other. */
+const ASSET_COLUMNS: Partial<Record<ListName, 'departmentId' | 'categoryId'>> = {
+  departments: 'departmentId',
+  categories: 'categoryId',
+};
+
+async function isReferredTo({ db, org }: Scope, list: ListName, id: string): Promise<boolean> {
   for (const [table, column] of USES[list]) {
     const refers = column === 'locationIds' ? sql`like ${`%${id}%`}` : sql`= ${id}`;
     const query = sql`select 1 from ${sql.table(table)} where "orgId" = ${org.id} and ${sql.ref(column)} ${refers} limit 1`;
     if ((await query.execute(db)).rows.length > 0) return true;
   }
   return false;
+}
+
+export type UseCheck = (write: Scope) => Promise<boolean>;
+
+/**
+ * Gives a function that tells a write whether an entry is in use. The register is searched beforehand, so the
+ * write reads only the assets changed since. History counts: a disposed asset, a rejected transfer or a closed
+ * audit still needs the name.
+ */
+export async function prepareUseCheck(scope: Scope, list: ListName, id: string): Promise<UseCheck> {
+  const column = ASSET_COLUMNS[list];
+  if (!column) return (write) => isReferredTo(write, list, id);
+  if ((await select(await openRegister(scope), { [column]: id })).includes(1)) return async () => true;
+  return async (write) => {
+    const usedSince = await write.db
+      .selectFrom('assets')
+      .select('id')
+      .where('orgId', '=', scope.org.id)
+      .where('seq', '>', scope.org.seq)
+      .where(column, '=', id)
+      .limit(1)
+      .executeTakeFirst();
+    return usedSince !== undefined || isReferredTo(write, list, id);
+  };
 }
 
 /** Whether any of these locations held an asset on or before a day. */
