@@ -55,6 +55,26 @@ test('the date and scope govern every figure, and each opens records that add up
   await expect(reports.headline).toHaveText('$18,421.05');
 });
 
+for (const width of [390, 1280])
+  test(`the date and scope outlast other tabs and a reload, ${width} pt wide`, async ({
+    page,
+    company,
+    signInAs,
+  }) => {
+    await seedYear(company);
+    const reports = new ReportsPage(page);
+    await page.setViewportSize({ width, height: 844 });
+    await signInAs('viewer', 'reports?asOf=2025-02-30');
+    await expect(reports.heading('This link cannot be shown')).toBeVisible();
+    await reports.button('Show today’s figures').click();
+    await reports.asOf('2025-12-31');
+    await reports.pick('Category', 'Vehicles');
+    for (const name of ['Assets', 'Reports']) await reports.tab(name).click();
+    await expect(page).toHaveURL(/reports\?asOf=2025-12-31&categoryId=[\w-]+$/);
+    await page.reload();
+    await expect(reports.indicator('Book value')).toContainText('$18,421.05');
+  });
+
 test('the task and audit indicators open their records for a viewer', async ({ page, company, signInAs }) => {
   await seedWork(company, await seedYear(company));
   const reports = new ReportsPage(page);

@@ -23,7 +23,7 @@ const Stack = createNativeStackNavigator<StackParams>();
 const tabOf = (route?: Parameters<typeof getFocusedRouteNameFromRoute>[0]) =>
   ((route && getFocusedRouteNameFromRoute(route)) ?? 'Assets') as TabName;
 
-const openTab = (screen: TabName) => navigationRef.navigate('Tabs', { screen }, { pop: true });
+const openTab = (screen: TabName) => navigationRef.navigate('Tabs', { screen, merge: true }, { pop: true });
 
 export function SignedInNavigator() {
   const { can } = useOrganization();

@@ -2,6 +2,7 @@ import type { Permission } from '@fam/domain/roles';
 import { createNavigationContainerRef, type NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackNavigationOptions, NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { ComponentType } from 'react';
+import type { Viewpoint } from '@/hooks/useReports';
 import type { AssetsParams } from './stack/assets/screens';
 import type { AuditsParams } from './stack/audits/screens';
 import type { ExchangeParams } from './stack/exchange/screens';
@@ -12,7 +13,7 @@ import type { SyncParams } from './stack/sync/screens';
 import type { WorkParams } from './stack/work/screens';
 
 export type TabName = 'Assets' | 'Tasks' | 'Audits' | 'Reports' | 'More';
-export type TabParams = Record<TabName, undefined>;
+export type TabParams = Record<Exclude<TabName, 'Reports'>, undefined> & { Reports: Viewpoint | undefined };
 
 type AllParams = { Tabs: NavigatorScreenParams<TabParams> | undefined } & AssetsParams &
   AuditsParams &

@@ -1,6 +1,9 @@
+import { reportBreakdowns } from '@fam/domain/api/reports';
 import { formatDay } from '@fam/domain/day';
-import { useNavigation } from '@react-navigation/native';
+import type { BottomTabNavigationProp } from '@react-navigation/bottom-tabs';
+import { useNavigation, useRoute } from '@react-navigation/native';
 import { useState } from 'react';
+import type { TabParams } from '@/app/navigation';
 import { Button } from '@/components/kit/Button';
 import { EmptyState } from '@/components/kit/EmptyState';
 import { IconButton } from '@/components/kit/IconButton';
@@ -16,14 +19,33 @@ import { SavedAt } from '@/components/sync/SavedAt';
 import { useOrganization } from '@/context/organization';
 import { useBreakdowns, useSummary, type Viewpoint } from '@/hooks/useReports';
 
+const linkedViewpoint = reportBreakdowns.query.strip();
+
+/** The date and scope are the route's params, so that they outlast a reload and travel in a link. */
 export function ReportsScreen() {
+  const navigation = useNavigation<BottomTabNavigationProp<TabParams, 'Reports'>>();
+  const linked = linkedViewpoint.safeParse(useRoute().params ?? {});
+  return linked.success ? (
+    <Reports viewpoint={linked.data} change={navigation.setParams} />
+  ) : (
+    <Screen title="Reports">
+      <EmptyState
+        icon="help-outline"
+        tone="neutral"
+        title="This link cannot be shown"
+        message={linked.error.issues[0]?.message}
+        action={{ label: 'Show today’s figures', onPress: () => navigation.replaceParams({}) }}
+      />
+    </Screen>
+  );
+}
+
+function Reports({ viewpoint, change }: { viewpoint: Viewpoint; change: (changed: Viewpoint) => void }) {
   const { organization, today } = useOrganization();
-  const [viewpoint, setViewpoint] = useState<Viewpoint>({});
   const [listing, setListing] = useState(false);
   const wide = useWide();
   const summary = useSummary(viewpoint);
   const breakdowns = useBreakdowns(viewpoint);
-  const change = (changed: Viewpoint) => setViewpoint({ ...viewpoint, ...changed });
   const refresh = () => Promise.all([summary.refetch(), breakdowns.refetch()]);
   // Figures saved on an earlier day are still the figures of that day.
   const asOf = viewpoint.asOf ?? (summary.isPrevious ? today : (summary.data?.asOf ?? today));

@@ -45,7 +45,7 @@ export function TabNavigator() {
           <TabBar
             tabs={tabs}
             active={state.routeNames[state.index] as TabName}
-            onSelect={(name) => navigation.navigate(name)}
+            onSelect={(name) => navigation.navigate(name, undefined, { merge: true })}
           />
         )
       }
