@@ -78,7 +78,7 @@ test('acceptance check 7: scrapping needs a compliance reference, and leaves a r
 
   await company.addAsset();
   await page.goto('/app/assets');
-  await expect(new AssetListPage(page).totals).toContainText('1 asset, 1 disposed · ');
+  await expect(new AssetListPage(page).totals).toContainText('1 held · ');
 });
 
 test('Approvals lists both kinds, decides nothing offline, and keeps a rejection', async ({

@@ -3,7 +3,7 @@ import { PagedPage } from './paged-page';
 export class AssetListPage extends PagedPage {
   rows = this.page.getByTestId('asset-row').filter({ visible: true });
   /** The count and total value under the title. */
-  totals = this.text(/^[\d,]+ assets?\b.* · /);
+  totals = this.text(/^[\d,]+ (assets?|held) · /);
 
   /** The row that holds a tag or a name. */
   asset = (text: string) => this.rows.filter({ hasText: text });

@@ -28,7 +28,7 @@ export function ReportsScreen() {
   return linked.success ? (
     <Reports viewpoint={linked.data} change={navigation.setParams} />
   ) : (
-    <Screen title="Reports">
+    <Screen title="Reports" width="wide">
       <EmptyState
         icon="help-outline"
         tone="neutral"

@@ -28,11 +28,9 @@ const WHOLE_REGISTER: AssetFilter = {};
 
 const keyOf = (asset: Asset) => asset.id;
 
-/** Disposed assets are named apart, so that the first figure is the one that Reports shows. */
+/** Where disposed assets are listed too, the count is of those held, as in Reports. */
 const countOf = ({ count, heldCount }: { count: number; heldCount: number }) =>
-  heldCount > 0 && heldCount < count
-    ? `${counted(heldCount, 'asset')}, ${counted(count - heldCount, 'disposed', 'disposed')}`
-    : counted(count, 'asset');
+  heldCount > 0 && heldCount < count ? counted(heldCount, 'held', 'held') : counted(count, 'asset');
 
 /** The whole register or, given `selection`, a part of it. Either can be searched, filtered and sorted. */
 export function AssetList({ title, selection }: { title: string; selection?: AssetFilter }) {
